@@ -15,7 +15,8 @@ export interface CorpusChapter {
 }
 
 const NUMBERED_HEADING = /^([א-ת]{1,2}) ?- ?(.+)$/;
-const OMITTED_ELEMENTS = 'button, sup, style, img, div[id^="ftn"]';
+// One footnote of Kashrut chapter 2 is inline, marked only by its Courier font.
+const OMITTED_ELEMENTS = 'button, sup, style, img, div[id^="ftn"], [style*="courier"]';
 // Private-use characters that carry the extent of a <strong> through text extraction.
 const BOLD_START = '\ue000';
 const BOLD_END = '\ue001';

@@ -1,0 +1,3 @@
+export * from './lib/advanceCalendar';
+export * from './model/pastDaysSlice';
+export * from './model/todaySlice';

@@ -1,0 +1,4 @@
+export * from './lib/exemptPackages';
+export * from './model/deviceSlice';
+export * from './model/refreshDevice';
+export * from './model/selectGuardStatus';

@@ -1,0 +1,67 @@
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {
+  ForegroundEvent,
+  LaunchableApp,
+  PackageEvent,
+  PermissionState,
+  SettingsScreenEvent,
+  SystemPackages,
+} from '../../../shared/native/guardBridge';
+
+/** What the native side last reported. Never stored. */
+export interface Device {
+  permissions: PermissionState;
+  systemPackages: SystemPackages;
+  foreground: ForegroundEvent;
+  settingsScreen: SettingsScreenEvent['kind'];
+  /** Keyed by package name. */
+  launchableApps: Record<string, LaunchableApp>;
+  appListStatus: 'loading' | 'ready' | 'failed';
+}
+
+const initialState: Device = {
+  permissions: {service: false, usage: false, overlay: false, notifications: false, battery: false},
+  systemPackages: {own: '', launchers: [], dialers: [], settings: []},
+  foreground: {packageName: null, adjacentPackages: []},
+  settingsScreen: 'none',
+  launchableApps: {},
+  appListStatus: 'loading',
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    permissionsRead(device, {payload}: PayloadAction<PermissionState>) {
+      device.permissions = payload;
+    },
+    systemPackagesRead(device, {payload}: PayloadAction<SystemPackages>) {
+      device.systemPackages = payload;
+    },
+    foregroundChanged(device, {payload}: PayloadAction<ForegroundEvent>) {
+      device.foreground = payload;
+      device.settingsScreen = 'none';
+    },
+    settingsScreenMatched(device, {payload}: PayloadAction<SettingsScreenEvent>) {
+      device.settingsScreen = payload.kind;
+    },
+    appsListed(device, {payload}: PayloadAction<Device['launchableApps']>) {
+      device.launchableApps = payload;
+      device.appListStatus = 'ready';
+    },
+    appListFailed(device) {
+      device.appListStatus = 'failed';
+    },
+  },
+});
+
+export const {
+  permissionsRead,
+  systemPackagesRead,
+  foregroundChanged,
+  settingsScreenMatched,
+  appsListed,
+  appListFailed,
+} = deviceSlice.actions;
+
+export const packageChanged = createAction<PackageEvent>('device/packageChanged');

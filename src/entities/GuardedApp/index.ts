@@ -1,0 +1,2 @@
+export * from './model/guardedAppsSlice';
+export * from './model/selectors';

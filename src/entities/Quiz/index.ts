@@ -1,0 +1,3 @@
+export * from './model/cooldownSlice';
+export type * from './model/quiz.types';
+export * from './model/quizzesSlice';

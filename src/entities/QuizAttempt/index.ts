@@ -1,0 +1,2 @@
+export * from './model/attemptsSlice';
+export * from './model/lastAnswersSlice';

@@ -1,0 +1,2 @@
+export * from './lib/guardedIntervals';
+export * from './model/schedulesSlice';

@@ -1,0 +1,2 @@
+export * from './model/recoverySlice';
+export * from './model/storageStatusSlice';

@@ -1,0 +1,3 @@
+export * from './model/enforcementTask';
+export * from './model/fallbackServiceTask';
+export * from './model/nativeConfigTask';

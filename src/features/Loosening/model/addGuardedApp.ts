@@ -1,0 +1,40 @@
+import {appAdded, appRemoved, DEFAULT_MINUTES_PER_PASS} from '../../../entities/GuardedApp';
+import {getElapsedMs, SECOND_MS} from '../../../shared/lib/time';
+import type {ClockReading, LaunchableApp} from '../../../shared/native/guardBridge';
+import {requestChange} from './requestChange';
+
+export const UNDO_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface Addition {
+  app: LaunchableApp;
+  addedAt: ClockReading;
+}
+
+export function addGuardedApp(app: LaunchableApp): AppThunk<Addition> {
+  return (dispatch, _getState, {clock}) => {
+    const addedAt = clock.readClock();
+    const {packageName, label} = app;
+    dispatch(
+      requestChange([
+        appAdded({
+          packageName,
+          label,
+          minutesPerPass: DEFAULT_MINUTES_PER_PASS,
+          addedAt: addedAt.wallMs,
+        }),
+      ]),
+    );
+    return {app, addedAt};
+  };
+}
+
+/** Takes back a mistaken tap without a quiz. Returns false once UNDO_TIMEOUT_MS has elapsed. */
+export function undoAddition({app, addedAt}: Addition): AppThunk<boolean> {
+  return (dispatch, _getState, {clock}) => {
+    const isInTime = getElapsedMs(addedAt, clock.readClock()) <= UNDO_TIMEOUT_MS;
+    if (isInTime) {
+      dispatch(appRemoved({packageName: app.packageName}));
+    }
+    return isInTime;
+  };
+}

@@ -1,0 +1,2 @@
+export * from './model/answerQuestion';
+export * from './model/startQuiz';

@@ -1,0 +1,29 @@
+export const about = {
+  title: 'אודות סייג',
+  rowCaption: 'גרסה, רישיונות ויומן תקלות',
+  version: 'גרסה {{version}}',
+  description:
+    'סייג הוא גדר שאדם מציב לעצמו. האפליקציה חינמית, בלי פרסומות, בלי חשבון ובלי חיבור לרשת.',
+  licences: 'רישיונות',
+  fonts: 'גופנים',
+  icons: 'סמלים',
+  libraries: 'ספריות קוד',
+  log: {
+    title: 'יומן תקלות',
+    caption: 'נשמר במכשיר בלבד',
+    empty: {
+      title: 'היומן ריק',
+      body: 'לא נרשמו תקלות. אם תהיה תקלה, היא תירשם כאן ולא תישלח לשום מקום.',
+    },
+    codes: {
+      invalidQuestion: 'שאלה פגומה הושמטה',
+      guardFailed: 'תקלה בשמירה',
+      renderFailed: 'תקלה בהצגת מסך',
+      writeFailed: 'כתיבת הנתונים נכשלה',
+      dataDamaged: 'נמצאו נתונים פגומים',
+      appListFailed: 'רשימת האפליקציות לא נטענה',
+      fallbackRefused: 'המכשיר מנע את הפעלת הגיבוי',
+      consentNeeded: 'השירות הופעל בלי הסכמה',
+    },
+  },
+} as const;

@@ -27,6 +27,12 @@ function findPhrase(words: string[], phrase: string): Array<{first: number; last
   });
 }
 
+/** Punctuation inside a parenthesised citation ends no sentence. */
+function isSentenceEnd(words: string[], index: number): boolean {
+  const text = words.slice(0, index + 1).join(' ');
+  return SENTENCE_END.test(text) && text.lastIndexOf('(') <= text.lastIndexOf(')');
+}
+
 function expandToSentences(
   words: string[],
   first: number,
@@ -34,10 +40,10 @@ function expandToSentences(
 ): Omit<WordRange, 'paragraph'> {
   let start = first;
   let end = last;
-  while (start > 0 && !SENTENCE_END.test(words[start - 1] ?? '')) {
+  while (start > 0 && !isSentenceEnd(words, start - 1)) {
     start -= 1;
   }
-  while (end < words.length - 1 && !SENTENCE_END.test(words[end] ?? '')) {
+  while (end < words.length - 1 && !isSentenceEnd(words, end)) {
     end += 1;
   }
   return {fromWord: start + 1, toWord: end + 1};

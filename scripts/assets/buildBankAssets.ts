@@ -1,10 +1,10 @@
+import {formatSourceRef} from '../../src/entities/QuestionBank/lib/formatSourceRef';
 import type {
   Catalog,
   CatalogChapter,
   StudyAsset,
   TextAsset,
 } from '../../src/entities/QuestionBank/model/bank.types';
-import {formatSourceRef} from '../../src/entities/QuestionBank/lib/formatSourceRef';
 import {filterCheckedContent} from '../bank/checkItems';
 import {listQuestions, readAllSourceChapters, readVerdicts} from '../bank/contentStore';
 import {resolveEvidence} from '../bank/evidence';

@@ -22,3 +22,8 @@ export function normalizeText(text: string): string {
 export function tokenizeText(text: string): string[] {
   return normalizeText(text).split(' ').filter(Boolean);
 }
+
+/** Removes outer whitespace, and the invisible bidi controls that pasted text can carry. */
+export function trimInput(text: string): string {
+  return text.replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
+}

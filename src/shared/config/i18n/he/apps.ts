@@ -16,11 +16,12 @@ export const apps = {
 
 export const appDetail = {
   usedToday: 'שימוש היום',
-  remaining: 'נותרו מהחידון האחרון',
+  remaining: 'זמן שנותר',
   minutes: 'דקות לכל חידון',
   enabled: 'שמירה על האפליקציה',
   enabledCaption: 'כשהיא מושהית, האפליקציה נפתחת בלי חידון',
   schedules: 'שעות השמירה',
-  alwaysGuarded: 'בלי חלון זמן, השמירה חלה כל השבוע.',
+  allWeek: 'כל השבוע',
+  alwaysGuarded: 'בלי חלון זמן, השמירה חלה תמיד',
   remove: 'הסרה מהשמירה',
 } as const;

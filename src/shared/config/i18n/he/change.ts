@@ -9,9 +9,8 @@ export const change = {
     refused: 'החלק המחמיר יחול מיד. המכסה נגמרה, ולכן הקלות יתאפשרו רק בחצות.',
   },
   shortOutcome: {immediate: 'בלי חידון', quiz: 'אחרי חידון', refused: 'המכסה נגמרה, אפשר רק בחצות'},
-  saveWithQuiz: 'לחידון ולשמירה',
+  saveWithQuiz: 'המשך לחידון',
   quizTitle: 'חידון לפני הקלה',
-  reward: 'השינוי נכנס לתוקף',
   done: 'סיום',
   loosening: {
     minutesUp: 'הארכת הזמן של {{appLabel, isolate}} מ־{{fromMinutes}} ל־{{toMinutes}} דקות',

@@ -19,7 +19,13 @@ export const home = {
   addApps: 'הוספת אפליקציות',
   showAll: 'הצגת כל {{count}} האפליקציות',
   perPass: '{{minutes}} לכל חידון',
-  appState: {locked: 'נעולה', paused: 'מושהית', free: 'פתוחה כעת', remaining: 'נותרו'},
+  access: {
+    unguarded: 'מושהית',
+    outsideSchedule: 'פתוחה',
+    budgetSpent: 'עד חצות',
+    granted: 'עוד {{time}}',
+    needsQuiz: 'נעולה',
+  },
   empty: {
     title: 'בחרו אפליקציות לשמירה',
     body: 'כל אפליקציה שתבחרו תיפתח רק אחרי שלוש תשובות נכונות על ״פניני הלכה״.',

@@ -1,6 +1,6 @@
 export const quiz = {
   progress: 'שאלה {{number}} מתוך {{total}}',
-  openSource: 'עיון במקור',
+  openSource: 'לעיון: {{sourceRef}}',
   backToQuiz: 'חזרה לחידון',
   correct: 'תשובה נכונה',
   wrong: 'התשובה אינה נכונה',

@@ -1,4 +1,4 @@
-import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {
   ForegroundEvent,
   LaunchableApp,
@@ -16,7 +16,7 @@ export interface Device {
   settingsScreen: SettingsScreenEvent['kind'];
   /** Keyed by package name. */
   launchableApps: Record<string, LaunchableApp>;
-  appListStatus: 'loading' | 'ready' | 'failed';
+  appListStatus: 'stale' | 'ready' | 'failed';
 }
 
 const initialState: Device = {
@@ -25,7 +25,7 @@ const initialState: Device = {
   foreground: {packageName: null, adjacentPackages: []},
   settingsScreen: 'none',
   launchableApps: {},
-  appListStatus: 'loading',
+  appListStatus: 'stale',
 };
 
 export const deviceSlice = createSlice({
@@ -49,6 +49,9 @@ export const deviceSlice = createSlice({
       device.launchableApps = payload;
       device.appListStatus = 'ready';
     },
+    packageChanged(device, _action: PayloadAction<PackageEvent>) {
+      device.appListStatus = 'stale';
+    },
     appListFailed(device) {
       device.appListStatus = 'failed';
     },
@@ -62,6 +65,5 @@ export const {
   settingsScreenMatched,
   appsListed,
   appListFailed,
+  packageChanged,
 } = deviceSlice.actions;
-
-export const packageChanged = createAction<PackageEvent>('device/packageChanged');

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {budgetEdited} from '../../Budget';
 import type {appAdded, appEdited, appRemoved} from '../../GuardedApp';
 import type {scheduleDeleted, scheduleLinkSet, scheduleSaved} from '../../Schedule';
-import type {consentWithdrawn, protectionSet} from '../../Settings';
+import type {consentWithdrawn, protectionSet, shemaIntervalSet} from '../../Settings';
 
 /** An action that edits the rules. Screens pass these to `requestChange` and never dispatch them. */
 export type RuleEdit = ReturnType<
@@ -15,6 +15,7 @@ export type RuleEdit = ReturnType<
   | typeof budgetEdited
   | typeof protectionSet
   | typeof consentWithdrawn
+  | typeof shemaIntervalSet
 >;
 
 /** One way in which edits weaken the rules. `widenSchedule` widens an app's free time. */

@@ -1,12 +1,10 @@
-import {isBudgetSpent} from '../../../entities/Budget';
-import {isExemptPackage, selectGuardStatus} from '../../../entities/Device';
-import {getGrantRemainingMs} from '../../../entities/Grant';
+import {selectGuardStatus} from '../../../entities/Device';
 import type {QuestionBank} from '../../../entities/QuestionBank';
 import {isQuizPassed, QUIZ_LENGTH, selectQuiz} from '../../../entities/Quiz';
-import {isScheduledAt} from '../../../entities/Schedule';
 import {selectUninstallGraceMs, type Wall} from '../../../entities/Wall';
 import {getMinuteOfWeek, MINUTE_MS, type TimeZone} from '../../../shared/lib/time';
 import type {ClockReading} from '../../../shared/native/guardBridge';
+import {getAppAccess} from './getAppAccess';
 
 export interface GuardDecision {
   wall: Wall | null;
@@ -22,56 +20,49 @@ interface DecisionContext {
   bank: Pick<QuestionBank, 'hasValidQuestions'>;
 }
 
-/** Returns null when the guarded app may run. A passed quiz stays up until the user leaves it. */
-function decideAppWall(state: RootState, packageName: string): Wall | null {
-  if (isBudgetSpent(state.budget)) {
-    return {reason: 'budget', packageName};
-  }
-  const hasGrant = getGrantRemainingMs(state.grants, packageName) > 0;
-  const isShowingPass = isQuizPassed(selectQuiz(state, {purpose: 'unlock', packageName}));
-  return hasGrant && !isShowingPass ? null : {reason: 'unlock', packageName};
-}
-
-function needsUninstallWall(state: RootState, {now, bank}: DecisionContext): boolean {
-  const isProtectedScreen =
-    state.settings.uninstallProtection &&
-    state.device.permissions.service &&
-    state.device.settingsScreen !== 'none';
-  if (!isProtectedScreen || !bank.hasValidQuestions(QUIZ_LENGTH)) {
-    return false;
-  }
+function isProtectedScreenInFront(state: RootState): boolean {
   return (
-    selectUninstallGraceMs(state, now) === 0 ||
-    isQuizPassed(selectQuiz(state, {purpose: 'uninstall'}))
+    state.settings.uninstallProtection &&
+    state.device.settingsScreen !== 'none' &&
+    selectGuardStatus(state) === 'on'
   );
 }
 
-export function decideGuard(state: RootState, context: DecisionContext): GuardDecision {
-  const {now, zone} = context;
-  const {foreground, systemPackages} = state.device;
-  if (foreground.packageName === null || selectGuardStatus(state) === 'off') {
-    return {wall: null, chargedPackage: null, recheckDelayMs: Infinity};
+/**
+ * In split screen the focused app comes first, for the wall and for the charge. A wall whose quiz
+ * is passed stays up, uncharged, until the user continues.
+ */
+export function decideGuard(state: RootState, {now, zone, bank}: DecisionContext): GuardDecision {
+  const decision: GuardDecision = {wall: null, chargedPackage: null, recheckDelayMs: Infinity};
+  const {foreground} = state.device;
+  if (foreground.packageName === null) {
+    return decision;
   }
 
-  const enabledPackages = [foreground.packageName, ...foreground.adjacentPackages].filter(
-    packageName =>
-      state.guardedApps[packageName]?.enabled && !isExemptPackage(packageName, systemPackages),
-  );
-  const guardedApps = enabledPackages
-    .filter(packageName =>
-      isScheduledAt(state.schedules, packageName, getMinuteOfWeek(now.wallMs, zone)),
-    )
-    .map(packageName => ({packageName, wall: decideAppWall(state, packageName)}));
-  const uninstallWall: Wall | null = needsUninstallWall(state, context)
-    ? {reason: 'uninstall', packageName: foreground.packageName}
-    : null;
+  const minuteOfWeek = getMinuteOfWeek(now.wallMs, zone);
+  for (const packageName of [foreground.packageName, ...foreground.adjacentPackages]) {
+    const access = getAppAccess(state, packageName, minuteOfWeek);
+    const isShowingPass = isQuizPassed(selectQuiz(state, {purpose: 'unlock', packageName}));
+    if (access === 'budgetSpent') {
+      decision.wall ??= {reason: 'budget', packageName};
+    } else if (access === 'needsQuiz' || (access === 'granted' && isShowingPass)) {
+      decision.wall ??= {reason: 'unlock', packageName};
+    } else if (access === 'granted') {
+      decision.chargedPackage ??= packageName;
+    }
+    if (access !== 'unguarded') {
+      // Windows and daylight saving change only on a whole minute.
+      decision.recheckDelayMs = MINUTE_MS - (now.wallMs % MINUTE_MS);
+    }
+  }
 
-  // Windows and daylight saving change only on a whole minute.
-  const scheduleDelayMs =
-    enabledPackages.length > 0 ? MINUTE_MS - (now.wallMs % MINUTE_MS) : Infinity;
-  return {
-    wall: uninstallWall ?? guardedApps.find(({wall}) => wall)?.wall ?? null,
-    chargedPackage: guardedApps.find(({wall}) => !wall)?.packageName ?? null,
-    recheckDelayMs: Math.min(scheduleDelayMs, selectUninstallGraceMs(state, now) || Infinity),
-  };
+  if (isProtectedScreenInFront(state) && bank.hasValidQuestions(QUIZ_LENGTH)) {
+    const graceMs = selectUninstallGraceMs(state, now);
+    if (graceMs === 0 || isQuizPassed(selectQuiz(state, {purpose: 'uninstall'}))) {
+      decision.wall = {reason: 'uninstall', packageName: foreground.packageName};
+    } else {
+      decision.recheckDelayMs = Math.min(decision.recheckDelayMs, graceMs);
+    }
+  }
+  return decision;
 }

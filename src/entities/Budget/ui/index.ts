@@ -1,0 +1,2 @@
+export * from './BudgetSummary';
+export * from './useTimeUntilReset';

@@ -1,0 +1,4 @@
+export * from './BookAttribution';
+export * from './GeneratedText';
+export * from './NoRulingNotice';
+export * from './PassageText';

@@ -1,0 +1,4 @@
+export * from './ChangeFooter';
+export * from './DestructiveEditRow';
+export * from './useChange';
+export * from './useRuleForm';

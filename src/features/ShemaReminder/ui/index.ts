@@ -1,0 +1,2 @@
+export * from './ShemaSwitchRow';
+export * from './ShemaVerse';

@@ -1,0 +1,2 @@
+export * from './GatingQuiz';
+export * from './QuizStep';

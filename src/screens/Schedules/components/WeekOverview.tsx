@@ -1,0 +1,49 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import type {GuardedApp} from '../../../entities/GuardedApp';
+import {getAppSchedules, getGuardedIntervals, type Schedule} from '../../../entities/Schedule';
+import {WeekChart} from '../../../entities/Schedule/ui';
+import {Card, ChoiceChip, Section, SPACING} from '../../../shared/ui';
+
+interface WeekOverviewProps {
+  apps: GuardedApp[];
+  schedules: Schedule[];
+}
+
+/** The week of one app at a time, starting with the first that has a window. */
+export function WeekOverview({apps, schedules}: WeekOverviewProps): ReactElement {
+  const {t} = useTranslation();
+  const [chosenPackage, setChosenPackage] = useState<string>();
+  const hasWindow = ({packageName}: GuardedApp): boolean =>
+    getAppSchedules(schedules, packageName).length > 0;
+  const orderedApps = [...apps.filter(hasWindow), ...apps.filter(app => !hasWindow(app))];
+  const selectedPackage = chosenPackage ?? orderedApps[0]?.packageName ?? '';
+  return (
+    <Section title={t('schedules.week')}>
+      <Card flush>
+        <FlatList
+          horizontal
+          data={orderedApps}
+          keyExtractor={({packageName}) => packageName}
+          renderItem={({item}) => (
+            <ChoiceChip
+              label={item.label}
+              selected={item.packageName === selectedPackage}
+              onPress={() => setChosenPackage(item.packageName)}
+              style={styles.chip}
+            />
+          )}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        />
+        <WeekChart intervals={getGuardedIntervals(schedules, selectedPackage)} />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg},
+  chip: {paddingHorizontal: SPACING.md},
+});

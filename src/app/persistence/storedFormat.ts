@@ -5,6 +5,7 @@ import {grantsSchema} from '../../entities/Grant';
 import {guardedAppsSchema} from '../../entities/GuardedApp';
 import {cooldownSchema} from '../../entities/Quiz';
 import {attemptsSchema, lastAnswersSchema} from '../../entities/QuizAttempt';
+import {readingSchema} from '../../entities/Reading';
 import {schedulesSchema} from '../../entities/Schedule';
 import {settingsSchema} from '../../entities/Settings';
 import {recoverySchema} from '../../entities/StorageStatus';
@@ -24,6 +25,7 @@ export const SLICE_SCHEMAS = {
   lastAnswers: lastAnswersSchema,
   log: logSchema,
   pastDays: pastDaysSchema,
+  reading: readingSchema,
   recovery: recoverySchema,
   schedules: schedulesSchema,
   settings: settingsSchema,

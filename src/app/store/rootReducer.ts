@@ -8,6 +8,7 @@ import {guardedAppsSlice} from '../../entities/GuardedApp';
 import {pendingChangeSlice} from '../../entities/PendingChange';
 import {cooldownSlice, quizzesSlice} from '../../entities/Quiz';
 import {attemptsSlice, lastAnswersSlice} from '../../entities/QuizAttempt';
+import {readingSlice} from '../../entities/Reading';
 import {schedulesSlice} from '../../entities/Schedule';
 import {settingsSlice} from '../../entities/Settings';
 import {recoverySlice, storageStatusSlice} from '../../entities/StorageStatus';
@@ -26,6 +27,7 @@ export const slicesReducer = combineSlices(
   pastDaysSlice,
   pendingChangeSlice,
   quizzesSlice,
+  readingSlice,
   recoverySlice,
   schedulesSlice,
   settingsSlice,

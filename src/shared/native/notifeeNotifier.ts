@@ -41,15 +41,17 @@ async function displayResumeNotification(text: FallbackNotificationText): Promis
 /** Registers notifee's headless tasks, so call it once, from the entry file. */
 export function createNotifeeNotifier(): Notifier {
   let isRunning = false;
-  let finishServiceTask: (() => void) | undefined;
+  // notifee starts its first task 500 ms late, so a quick restart leaves two tasks running.
+  const taskResolvers: (() => void)[] = [];
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   // notifee keeps the service in the foreground until this task's promise settles.
   notifee.registerForegroundService(
     () =>
       new Promise<void>(resolve => {
-        finishServiceTask = resolve;
-        if (!isRunning) {
+        if (isRunning) {
+          taskResolvers.push(resolve);
+        } else {
           resolve();
         }
       }),
@@ -78,9 +80,8 @@ export function createNotifeeNotifier(): Notifier {
     try {
       // A repeated call shows the notification if its permission was granted in the meantime.
       await displayServiceNotification(text);
-    } catch (error) {
-      // Android 12 and later refuse most starts from the background.
-      console.warn('Android refused to start the foreground service.', error);
+    } catch {
+      // Android 12 and later refuse most starts from the background. notifee logs the cause.
       isRunning = wasRunning;
     }
     if (isRunning) {
@@ -93,7 +94,7 @@ export function createNotifeeNotifier(): Notifier {
 
   async function stopService(): Promise<void> {
     isRunning = false;
-    finishServiceTask?.();
+    taskResolvers.splice(0).forEach(resolve => resolve());
     await notifee.stopForegroundService();
     await notifee.cancelDisplayedNotification(RESUME_NOTIFICATION_ID);
   }

@@ -8,7 +8,7 @@
     <string name="cover_loading">רק רגע…</string>
     <string name="cover_stalled">הטעינה נמשכת יותר מהרגיל. אפשר לפתוח את סייג ולבדוק מה קרה.</string>
     <string name="cover_launch_blocked">המכשיר לא איפשר לחידון להיפתח. בפרטי האפליקציה של סייג, אשרו הצגה מעל אפליקציות אחרות וחלונות קופצים ברקע.</string>
-    <string name="cover_split_screen">כדי להמשיך בה, פתחו אותה במסך מלא.</string>
+    <string name="cover_multi_window">כדי להמשיך בה, פתחו אותה במסך מלא.</string>
     <string name="cover_home">למסך הבית</string>
     <string name="cover_open_app">פתיחת סייג</string>
 </resources>

@@ -36,9 +36,14 @@ function readField(block: string, marker: string): string {
   return value;
 }
 
+/** The right option's position depends only on `id`, so it survives edits. */
+export function deriveCorrectIndex(id: string): number {
+  return parseInt(computeShortHash(id), 16) % 4;
+}
+
 function parseBareQuestion(id: string, text: string, block: string): BareQuestion {
   const options = readFields(block, '-');
-  const correctIndex = parseInt(computeShortHash(id), 16) % (options.length + 1);
+  const correctIndex = deriveCorrectIndex(id);
   options.splice(correctIndex, 0, readField(block, '+'));
   return {id, text: text.trim(), options, correctIndex};
 }

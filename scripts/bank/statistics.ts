@@ -5,6 +5,7 @@ import {
   readSpoiledQuestions,
   readVerdicts,
 } from './contentStore';
+import {deriveCorrectIndex} from './draft';
 import {findFormErrors} from './formChecks';
 import {MAX_GUESSING_SCORE, scoreGuessing} from './guessing';
 import {DEFECTS, type SourceChapter, type SpoiledQuestion} from './source.types';
@@ -59,7 +60,11 @@ function measureChecks(source: SourceChapter[], shipped: SourceChapter[]): Stati
     [...listQuestions(source), ...spoiled].map(({id, correctIndex}) => [id, correctIndex]),
   );
   const rejectedIds = new Set(
-    verdicts.filter(verdict => isRejection(verdict, keys.get(verdict.id))).map(({id}) => id),
+    verdicts
+      .filter(verdict =>
+        isRejection(verdict, keys.get(verdict.id) ?? deriveCorrectIndex(verdict.id)),
+      )
+      .map(({id}) => id),
   );
   const summaryIds = new Set(verdicts.filter(({kind}) => kind === 'summary').map(({id}) => id));
   const writtenIds = [...new Set([...keys.keys(), ...verdicts.map(({id}) => id)])].filter(

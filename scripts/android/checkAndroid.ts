@@ -7,6 +7,7 @@ import {checkLibraryImports} from './checks/libraryImports';
 import {checkManifestClasses} from './checks/manifestClasses';
 import {checkPermissions} from './checks/permissions';
 import {checkResources} from './checks/resources';
+import {checkServiceDescription} from './checks/serviceDescription';
 import {checkStyle} from './checks/style';
 
 /** Each check returns its problems. */
@@ -19,6 +20,7 @@ const CHECKS: Record<string, () => string[]> = {
   resources: checkResources,
   fonts: checkFonts,
   permissions: checkPermissions,
+  'service description': checkServiceDescription,
 };
 
 runCommand(() => {

@@ -1,14 +1,14 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources xmlns:tools="http://schemas.android.com/tools" tools:locale="he">
     <string name="app_name">סייג</string>
-    <!-- Must state the same facts as the disclosure screen. SettingsMatcher recognises the service's page by this text. -->
-    <string name="service_description">סייג הוא כלי לשליטה עצמית ולאיזון דיגיטלי שמפעילים מרצון, ואינו עזר נגישות לאנשים עם מוגבלות.\n\nהשירות קורא את שם החבילה של האפליקציה שעל המסך, כדי להציג חידון לפני אפליקציות שבחרתם. אם הפעלתם הגנה מפני הסרה, הוא קורא גם את הטקסט במסכי ההגדרות וההתקנה, רק כדי לזהות מסך שמסיר את האפליקציה או מכבה את השירות.\n\nהשירות אינו קורא הודעות, תמונות, סיסמאות או תוכן אחר של אפליקציות, ואינו מקליט מסך או שמע. המידע נשאר במכשיר, אינו נמכר ואינו משותף. בלי הסכמתכם בתוך האפליקציה השירות אינו פועל, ואפשר לכבות אותו בכל עת.</string>
+    <!-- Repeats the disclosure screen word for word. SettingsMatcher recognises the service's page by this text. -->
+    <string name="service_description">כדי לנעול אפליקציות מאחורי חידון הלכה קצר, סייג משתמש בשירות הנגישות של Android.\n\nמה השירות קורא: את שם החבילה של האפליקציה שעל המסך. אם תפעילו הגנה מפני הסרה, גם טקסט במסכי ההגדרות וההתקנה, כדי לזהות הסרה של סייג או כיבוי של השירות.\n\nמה הוא אינו קורא: הודעות, תמונות, סיסמאות או כל תוכן אחר של אפליקציות. הוא אינו מקליט מסך או שמע.\n\nהכול נשאר במכשיר: אין חשבון ואין חיבור לרשת. שום מידע אינו נאסף, נמכר או משותף.\n\nכלי לשליטה עצמית: סייג נועד לשליטה עצמית ולרווחה דיגיטלית, מתוך בחירה. הוא אינו עזר נגישות לאנשים עם מוגבלות.\n\nאפשר להפסיק בכל עת: כשמכבים את השירות השמירה נעצרת, והספרייה והחידונים ממשיכים לפעול. אם תאשרו גישה לנתוני שימוש והצגה מעל אפליקציות, השמירה תימשך במצב גיבוי.</string>
 
-    <string name="cover_title">האפליקציה הזו שמורה</string>
+    <string name="cover_title">האפליקציה הזו בשמירה</string>
     <string name="cover_loading">רק רגע…</string>
     <string name="cover_stalled">הטעינה נמשכת יותר מהרגיל. אפשר לפתוח את סייג ולבדוק מה קרה.</string>
-    <string name="cover_launch_blocked">המכשיר לא איפשר לחידון להיפתח. בפרטי האפליקציה של סייג, אשרו הצגה מעל אפליקציות אחרות וחלונות קופצים ברקע.</string>
+    <string name="cover_launch_blocked">המכשיר לא אפשר לחידון להיפתח. בפרטי האפליקציה של סייג, אשרו הצגה מעל אפליקציות וחלונות קופצים ברקע.</string>
     <string name="cover_multi_window">כדי להמשיך בה, פתחו אותה במסך מלא.</string>
-    <string name="cover_home">למסך הבית</string>
+    <string name="cover_home">יציאה למסך הבית</string>
     <string name="cover_open_app">פתיחת סייג</string>
 </resources>

@@ -2,15 +2,24 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {AboutScreen} from '../screens/About';
 import {AppsScreen} from '../screens/Apps';
+import {BookScreen} from '../screens/Book';
+import {BookmarksScreen} from '../screens/Bookmarks';
 import {BudgetScreen} from '../screens/Budget';
+import {ChapterScreen} from '../screens/Chapter';
 import {DisclosureScreen} from '../screens/Disclosure';
 import {GuardedAppDetailScreen} from '../screens/GuardedAppDetail';
 import {HomeScreen} from '../screens/Home';
+import {LibraryScreen} from '../screens/Library';
 import {LogScreen} from '../screens/Log';
 import {LooseningQuizScreen} from '../screens/LooseningQuiz';
+import {MistakesScreen} from '../screens/Mistakes';
+import {PracticeScreen} from '../screens/Practice';
+import {ProgressScreen} from '../screens/Progress';
 import {ProtectionScreen} from '../screens/Protection';
+import {ReaderScreen} from '../screens/Reader';
 import {ScheduleEditorScreen} from '../screens/ScheduleEditor';
 import {SchedulesScreen} from '../screens/Schedules';
+import {SearchScreen} from '../screens/Search';
 import {ShemaScreen} from '../screens/Shema';
 import {useAppSelector} from '../shared/store/hooks';
 
@@ -34,6 +43,15 @@ export function GuardStack(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Log" component={LogScreen} />
       <Stack.Screen name="LooseningQuiz" component={LooseningQuizScreen} />
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="Book" component={BookScreen} />
+      <Stack.Screen name="Chapter" component={ChapterScreen} />
+      <Stack.Screen name="Reader" component={ReaderScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+      <Stack.Screen name="Mistakes" component={MistakesScreen} />
+      <Stack.Screen name="Practice" component={PracticeScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
     </Stack.Navigator>
   );
 }

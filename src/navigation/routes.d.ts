@@ -1,5 +1,6 @@
 import type {RouteProp} from '@react-navigation/native';
 import type {ScheduleHours} from '../entities/Schedule';
+import type {PracticeScope} from '../features/Practice';
 
 declare global {
   type RouteParams = {
@@ -18,6 +19,14 @@ declare global {
     Log: undefined;
     LooseningQuiz: undefined;
     Library: undefined;
+    Book: {bookId: string};
+    Chapter: {chapterId: string};
+    /** Opens at the evidence of `questionId`, at the words of `query`, or at `paragraph`. */
+    Reader: {sectionId: string; questionId?: string; query?: string; paragraph?: number};
+    Search: undefined;
+    Bookmarks: undefined;
+    Mistakes: undefined;
+    Practice: {scope: PracticeScope};
     Progress: undefined;
   };
 

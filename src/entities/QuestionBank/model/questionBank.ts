@@ -2,9 +2,25 @@ import {getParentId} from '../lib/getParentId';
 import type {BankAssetReader, Catalog, Passage, StudyAsset, TextAsset} from './bank.types';
 import {type Question, questionSchema} from './questionSchema';
 
+/** Lists each question id under its section, its chapter and its book. */
+function groupByAncestor(questionIds: readonly string[]): Map<string, string[]> {
+  const groups = new Map<string, string[]>();
+  for (const questionId of questionIds) {
+    const sectionId = getParentId(questionId);
+    const chapterId = getParentId(sectionId);
+    for (const ancestorId of [sectionId, chapterId, getParentId(chapterId)]) {
+      const group = groups.get(ancestorId) ?? [];
+      group.push(questionId);
+      groups.set(ancestorId, group);
+    }
+  }
+  return groups;
+}
+
 /** Reads the bundled questions and text one chapter at a time, and skips invalid questions. */
 export class QuestionBank {
   private readonly validQuestionsByChapter = new Map<string, Question[]>();
+  private questionIdsByAncestor?: Map<string, string[]>;
 
   constructor(
     private readonly readAsset: BankAssetReader,
@@ -20,6 +36,12 @@ export class QuestionBank {
     return this.readAsset('questionIds') as string[];
   }
 
+  /** The part of `getQuestionIds` inside the book, chapter or section `ancestorId`. */
+  getQuestionIdsIn(ancestorId: string): readonly string[] {
+    this.questionIdsByAncestor ??= groupByAncestor(this.getQuestionIds());
+    return this.questionIdsByAncestor.get(ancestorId) ?? [];
+  }
+
   getQuestion(questionId: string): Question | undefined {
     return this.getSectionQuestions(getParentId(questionId)).find(({id}) => id === questionId);
   }
@@ -31,12 +53,19 @@ export class QuestionBank {
   }
 
   getSummary(sectionId: string): string | undefined {
-    return this.readStudyAsset(getParentId(sectionId))?.summaries[sectionId];
+    return this.getChapterSummaries(getParentId(sectionId))?.[sectionId];
+  }
+
+  getChapterSummaries(chapterId: string): StudyAsset['summaries'] | undefined {
+    return this.readStudyAsset(chapterId)?.summaries;
   }
 
   getPassage(sectionId: string): Passage | undefined {
-    const passages = this.readAsset(`text-${getParentId(sectionId)}`) as TextAsset | undefined;
-    return passages?.[sectionId];
+    return this.getChapterPassages(getParentId(sectionId))?.[sectionId];
+  }
+
+  getChapterPassages(chapterId: string): TextAsset | undefined {
+    return this.readAsset(`text-${chapterId}`) as TextAsset | undefined;
   }
 
   /** Loads only as many chapters as it takes to find `minimumCount` valid questions. */

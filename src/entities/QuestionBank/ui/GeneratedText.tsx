@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Column, defineStyles, Icon, RADII, Row, SPACING} from '../../../shared/ui';
+import {MarkedText, type MarkedTextProps} from './MarkedText';
 
-interface GeneratedTextProps {
+interface GeneratedTextProps extends Pick<MarkedTextProps, 'text' | 'highlights' | 'scale'> {
   kind: 'summary' | 'explanation';
-  text: string;
 }
 
 /** Machine-made text: always labelled, boxed and in the interface face. */
-export function GeneratedText({kind, text}: GeneratedTextProps): ReactElement {
+export function GeneratedText({kind, ...textProps}: GeneratedTextProps): ReactElement {
   const {t} = useTranslation();
   const styles = useSheet();
   return (
@@ -21,7 +21,7 @@ export function GeneratedText({kind, text}: GeneratedTextProps): ReactElement {
           </AppText>
         </Column>
       </Row>
-      <AppText>{text}</AppText>
+      <MarkedText {...textProps} />
     </Column>
   );
 }

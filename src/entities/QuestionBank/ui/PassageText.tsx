@@ -1,44 +1,43 @@
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+import type {LayoutRectangle} from 'react-native';
 import type {WordRange} from '../../../shared/lib/wordRange';
-import {AppText, Column, defineStyles, FONTS} from '../../../shared/ui';
-import {splitParagraph} from '../lib/splitParagraph';
+import {Column} from '../../../shared/ui';
 import type {Passage} from '../model/bank.types';
+import {MarkedText} from './MarkedText';
 
 interface PassageTextProps {
   passage: Passage;
   highlights?: readonly WordRange[];
+  scale?: number;
+  /** `paragraph` is 1-based, and `layout` is relative to the top of the passage. */
+  onParagraphLayout?: (paragraph: number, layout: LayoutRectangle) => void;
 }
 
 /** The book's own words, in the serif face that nothing of ours uses. */
-export function PassageText({passage, highlights = []}: PassageTextProps): ReactElement {
-  const styles = useSheet();
+export function PassageText({
+  passage,
+  highlights = [],
+  scale,
+  onParagraphLayout,
+}: PassageTextProps): ReactElement {
   return (
     <Column gap="md" testID="passage">
-      {passage.passageText.split('\n').map((paragraph, index) => {
+      {passage.passageText.split('\n').map((text, index) => {
         const isInParagraph = (range: WordRange): boolean => range.paragraph === index + 1;
-        const spans = splitParagraph(
-          paragraph,
-          passage.boldRanges.filter(isInParagraph),
-          highlights.filter(isInParagraph),
-        );
         return (
-          <AppText key={index} variant="book">
-            {spans.map(({text, bold, highlighted}, spanIndex) => (
-              <Text
-                key={spanIndex}
-                style={[bold && styles.bold, highlighted && styles.highlighted]}>
-                {text}
-              </Text>
-            ))}
-          </AppText>
+          <MarkedText
+            key={index}
+            variant="book"
+            text={text}
+            scale={scale}
+            boldRanges={passage.boldRanges.filter(isInParagraph)}
+            highlights={highlights.filter(isInParagraph)}
+            onLayout={
+              onParagraphLayout && (event => onParagraphLayout(index + 1, event.nativeEvent.layout))
+            }
+          />
         );
       })}
     </Column>
   );
 }
-
-const useSheet = defineStyles(colors => ({
-  bold: {fontFamily: FONTS.serifBold},
-  highlighted: {backgroundColor: colors.highlight},
-}));

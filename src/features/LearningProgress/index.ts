@@ -1,0 +1,2 @@
+export * from './lib/summarizeLearning';
+export * from './model/selectLearning';

@@ -1,0 +1,4 @@
+export * from './BookRow';
+export * from './ProgressRow';
+export * from './useLearning';
+export * from './useProgressCaption';

@@ -1,0 +1,79 @@
+import {tokenizeText} from '../../../shared/lib/normalizeText';
+
+// The query is normalised but the text is not: normalising the text takes far longer than
+// scanning it, so each pattern skips the characters that `normalizeText` would remove.
+
+const MAX_QUERY_LENGTH = 200;
+const MIN_WORD_LENGTH = 2;
+/** A shorter word is the start of too many unrelated ones. */
+const MIN_PARTIAL_LENGTH = 3;
+
+const IGNORED_RANGES =
+  '\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\'"`׳״‘’“”„\u200e\u200f\u202a-\u202e\u2066-\u2069';
+const WORD_RANGES = 'א-תa-zA-Z0-9';
+const IGNORED_RUN = `[${IGNORED_RANGES}]*`;
+const WORD_START = `(?:^|[^${WORD_RANGES}${IGNORED_RANGES}])${IGNORED_RUN}`;
+const WORD_END = `(?!${IGNORED_RUN}[${WORD_RANGES}])`;
+/** The particles in the orders that Hebrew allows, as in "וכשב" or "שמה". */
+const PARTICLES = 'ו?(?:ש|כש|לכש|מש)?(?:ה|ב|ל|כ|מ|כב|מה|מל)?'.replace(
+  /[א-ת]/g,
+  letter => `(?:${letter}${IGNORED_RUN})`,
+);
+const NON_PARTICLE = '[אגדזחטינסעפצקרת]';
+
+const FINAL_FORMS: Record<string, string> = {כ: 'ך', מ: 'ם', נ: 'ן', פ: 'ף', צ: 'ץ'};
+const LETTERS_RAREST_FIRST = 'טגזסצקפחדנעכאשברמתלהיו';
+
+export interface SearchTerm {
+  /** Matches the word, alone or behind particles. */
+  wholeWord: RegExp;
+  /** Also matches longer words that start with it. Equals `wholeWord` for a short word. */
+  partialWord: RegExp;
+}
+
+function getLetterPattern(letter: string, isLast: boolean): string {
+  const otherForm = (isLast && FINAL_FORMS[letter]) || letter.toUpperCase();
+  return otherForm === letter ? letter : `[${letter}${otherForm}]`;
+}
+
+/** The engine skips fastest to a single rare character, so a character class comes last. */
+function findRarestIndex(letterPatterns: readonly string[]): number {
+  const frequencyRanks = letterPatterns.map(pattern =>
+    pattern.length === 1 ? LETTERS_RAREST_FIRST.indexOf(pattern) : Infinity,
+  );
+  return frequencyRanks.indexOf(Math.min(...frequencyRanks));
+}
+
+/**
+ * The pattern consumes `word` from its rarest letter on, and checks the start of the word in
+ * lookbehinds, the cheaper one first. `tokenizeText` leaves no metacharacter in `word`.
+ */
+function compileWord(word: string, ending: string): RegExp {
+  const letterPatterns = [...word].map((letter, index, letters) =>
+    getLetterPattern(letter, index === letters.length - 1),
+  );
+  const whole = letterPatterns.join(IGNORED_RUN);
+  const tail = letterPatterns.slice(findRarestIndex(letterPatterns)).join(IGNORED_RUN);
+  return new RegExp(
+    `${tail}(?<!${NON_PARTICLE}${whole})${ending}(?<=${WORD_START}${PARTICLES}${whole})`,
+  );
+}
+
+/**
+ * Returns a term for each distinct word of `query`, longest first, since that one rules out the
+ * most texts. Returns none unless some word has MIN_WORD_LENGTH letters.
+ */
+export function parseQuery(query: string): SearchTerm[] {
+  const words = [...new Set(tokenizeText(query.slice(0, MAX_QUERY_LENGTH)))];
+  if (words.every(word => word.length < MIN_WORD_LENGTH)) {
+    return [];
+  }
+  const unfinishedWord = words.length > 1 ? words.at(-1) : undefined;
+  return words
+    .sort((first, second) => second.length - first.length)
+    .map(word => {
+      const wholeWord = compileWord(word, WORD_END);
+      const allowsPartial = word.length >= MIN_PARTIAL_LENGTH || word === unfinishedWord;
+      return {wholeWord, partialWord: allowsPartial ? compileWord(word, '') : wholeWord};
+    });
+}

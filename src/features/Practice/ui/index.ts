@@ -1,0 +1,3 @@
+export * from './PracticeButton';
+export * from './PracticeFooter';
+export * from './useHasQuestions';

@@ -10,7 +10,7 @@ export const settingsScenes: Record<string, Scene> = {
     async prepare(driver) {
       driver.guardApp('example.metzia', 1);
       await prepareBudget(5, 5)(driver);
-      driver.phone.setPermission('service', false);
+      Object.assign(driver.phone.state.permissions, {service: false, usage: true, overlay: true});
     },
   },
   'home-recovered': {

@@ -1,10 +1,6 @@
 import {protectionSet, shemaEnabledSet} from '../../../src/entities/Settings';
-import type {AppDriver} from '../../standIns/AppDriver';
-import {prepareBudget} from '../support/preparations';
-import {PIXLY} from '../support/Preview';
+import {openPixly, prepareBudget} from '../support/preparations';
 import type {Scene} from '../support/Preview';
-
-const openPixly = (driver: AppDriver) => driver.phone.openApp(PIXLY);
 
 export const wallScenes: Record<string, Scene> = {
   'wall-question': {prepare: openPixly},

@@ -4,6 +4,10 @@ import type {AppDriver} from '../../standIns/AppDriver';
 import {OWN_PACKAGE} from '../../standIns/phoneState';
 import {PIXLY} from './Preview';
 
+export function openPixly(driver: AppDriver) {
+  driver.phone.openApp(PIXLY);
+}
+
 /** Sets a budget of `capMinutes`, and uses `usedMinutes` of it in Pixly. */
 export function prepareBudget(capMinutes: number, usedMinutes: number) {
   return async (driver: AppDriver) => {

@@ -216,3 +216,7 @@
     text-align: center;
   }
 }
+/* Android draws no focus ring around a text input. */
+.activity input {
+  outline: none;
+}

@@ -8,6 +8,7 @@ import {formatDuration} from '../../shared/lib/formatDuration';
 import {MINUTE_MS} from '../../shared/lib/time';
 import {useAppSelector} from '../../shared/store/hooks';
 import {
+  AppText,
   Card,
   ConfirmDialog,
   DiscardPrompt,
@@ -59,6 +60,9 @@ export function BudgetScreen(): ReactElement {
           step={5}
           quickChoices={QUICK_CHOICES}
         />
+        <AppText variant="small" color="textSecondary">
+          {t('budget.explanation')}
+        </AppText>
       </ScrollBody>
       {isDirty && (
         <ChangeFooter

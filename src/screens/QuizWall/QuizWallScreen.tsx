@@ -24,7 +24,7 @@ export function QuizWallScreen(): ReactElement {
 
   return (
     <ScreenFrame>
-      <View style={isTall && styles.spaciousVerse}>
+      <View style={isTall ? styles.spaciousVerse : styles.verse}>
         <ShemaVerse />
       </View>
       {wall?.reason === 'unlock' && app && <UnlockWall app={app} />}
@@ -34,4 +34,7 @@ export function QuizWallScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({spaciousVerse: {paddingVertical: SPACING.xl}});
+const styles = StyleSheet.create({
+  verse: {paddingVertical: SPACING.sm},
+  spaciousVerse: {paddingVertical: SPACING.xl},
+});

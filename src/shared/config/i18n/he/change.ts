@@ -8,7 +8,11 @@ export const change = {
     quiz: 'החלק המחמיר יחול מיד. ההקלה דורשת חידון.',
     refused: 'החלק המחמיר יחול מיד. המכסה נגמרה, ולכן הקלות יתאפשרו רק בחצות.',
   },
-  shortOutcome: {immediate: 'בלי חידון', quiz: 'אחרי חידון', refused: 'המכסה נגמרה, אפשר רק בחצות'},
+  shortOutcome: {
+    immediate: 'אין צורך בחידון',
+    quiz: 'נדרש חידון',
+    refused: 'המכסה נגמרה, אפשר רק בחצות',
+  },
   saveWithQuiz: 'המשך לחידון',
   quizTitle: 'חידון לפני הקלה',
   done: 'סיום',

@@ -24,8 +24,9 @@ function findHermesCompiler(): string {
   return path.join(NODE_MODULES_DIRECTORY, 'hermes-compiler/hermesc', file);
 }
 
-/** Builds `entryFile` with Metro and hermesc, as a release build does. Needs `npm run assets` first. */
-export function buildBundle(entryFile: string = 'index.js'): ReleaseBundle {
+/** Builds the bank's assets, then the app with Metro and hermesc, as a release build does. */
+export function buildBundle(): ReleaseBundle {
+  runToolOrThrow('npm', ['run', 'assets']);
   return withTemporaryDirectory(directory => {
     const bundleFile = path.join(directory, 'index.android.bundle');
     const sourceMapFile = `${bundleFile}.map`;
@@ -36,7 +37,7 @@ export function buildBundle(entryFile: string = 'index.js'): ReleaseBundle {
       '--platform=android',
       '--dev=false',
       '--minify=false',
-      `--entry-file=${entryFile}`,
+      '--entry-file=index.js',
       `--bundle-output=${bundleFile}`,
       `--sourcemap-output=${sourceMapFile}`,
     ]);

@@ -1,11 +1,9 @@
 import {runCommand} from '../lib/runCommand';
 import {buildBundle} from './buildBundle';
-import {runToolOrThrow} from './tools';
 
 const FORBIDDEN_DIRECTORIES = ['dev/', 'test/', 'node_modules/react-native-web/'];
 
 runCommand(() => {
-  runToolOrThrow('npm', ['run', 'assets']);
   const {bytecodeBytes, sourceFiles} = buildBundle();
   if (!sourceFiles.includes('index.js')) {
     throw new Error(

@@ -13,10 +13,10 @@ export interface TimeLimit {
 export function getTimeLimit(state: RootState, packageName: string): TimeLimit {
   const budgetMs = getBudgetRemainingMs(state.budget);
   const grantMs = getGrantRemainingMs(state.grants, packageName);
-  if (budgetMs <= grantMs) {
-    return {kind: 'budget', remainingMs: budgetMs, noticeMs: MINUTE_MS};
+  if (state.guardedApps[packageName]?.minutesPerPass === 1 && grantMs <= budgetMs) {
+    return {kind: 'shortGrant', remainingMs: grantMs, noticeMs: 15 * SECOND_MS};
   }
-  return state.guardedApps[packageName]?.minutesPerPass === 1
-    ? {kind: 'shortGrant', remainingMs: grantMs, noticeMs: 15 * SECOND_MS}
+  return budgetMs <= grantMs
+    ? {kind: 'budget', remainingMs: budgetMs, noticeMs: MINUTE_MS}
     : {kind: 'grant', remainingMs: grantMs, noticeMs: MINUTE_MS};
 }

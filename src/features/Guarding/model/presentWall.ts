@@ -10,10 +10,10 @@ export function isSameWall(first: Wall | null, second: Wall | null): boolean {
 
 /** A dark screen or a call interrupts a wall; only a move to another app is an exit. */
 function hasUserLeft({device}: RootState, wall: Wall): boolean {
-  const {packageName} = device.foreground;
+  const {packageName, adjacentPackages} = device.foreground;
   return (
     packageName !== null &&
-    packageName !== wall.packageName &&
+    ![packageName, ...adjacentPackages].includes(wall.packageName) &&
     !isCallPackage(packageName, device.systemPackages)
   );
 }

@@ -16,7 +16,7 @@ function handleForegroundEvent(event: ForegroundEvent): AppThunk {
     if (event.packageName === null) {
       return;
     }
-    if (guardedApps[event.packageName]) {
+    if ([event.packageName, ...event.adjacentPackages].some(name => guardedApps[name])) {
       // A guarded app may have become the launcher or the dialler, which must never be covered.
       dispatch(refreshSystemPackages());
     }
@@ -56,7 +56,14 @@ export function connectBridge(): AppThunk {
     bridge.wakeUp(catchErrors(() => dispatch({type: 'bridge/wakeUp'})));
 
     dispatch(refreshPermissions());
-    dispatch(refreshSystemPackages());
-    dispatch(foregroundChanged({packageName: bridge.getForegroundPackage(), adjacentPackages: []}));
+    try {
+      dispatch(refreshSystemPackages());
+      dispatch(
+        foregroundChanged({packageName: bridge.getForegroundPackage(), adjacentPackages: []}),
+      );
+    } catch (error) {
+      // The guard can start without either value: foreground events supply both again.
+      dispatch(logError('guardFailed', error));
+    }
   };
 }

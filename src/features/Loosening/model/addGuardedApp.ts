@@ -28,13 +28,18 @@ export function addGuardedApp(app: LaunchableApp): AppThunk<Addition> {
   };
 }
 
-/** Takes back a mistaken tap without a quiz. Returns false once UNDO_TIMEOUT_MS has elapsed. */
+/**
+ * Takes back a mistaken tap without a quiz. Returns false once UNDO_TIMEOUT_MS has elapsed, and
+ * for an app that was guarded before `addedAt`.
+ */
 export function undoAddition({app, addedAt}: Addition): AppThunk<boolean> {
-  return (dispatch, _getState, {clock}) => {
-    const isInTime = getElapsedMs(addedAt, clock.readClock()) <= UNDO_TIMEOUT_MS;
-    if (isInTime) {
+  return (dispatch, getState, {clock}) => {
+    const canUndo =
+      getState().guardedApps[app.packageName]?.addedAt === addedAt.wallMs &&
+      getElapsedMs(addedAt, clock.readClock()) <= UNDO_TIMEOUT_MS;
+    if (canUndo) {
       dispatch(appRemoved({packageName: app.packageName}));
     }
-    return isInTime;
+    return canUndo;
   };
 }

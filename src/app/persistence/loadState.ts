@@ -56,20 +56,16 @@ export async function loadState(storage: KeyValueStorage): Promise<LoadedState> 
     Object.assign(entries, await storage.getMany(unsavedSlices.map(getBackupKey)));
     unsavedSlices.forEach(name => loadSlice(name, getBackupKey(name)));
   }
+  const journal = decodeKey(JOURNAL_KEY, journalSchema) ?? null;
 
   const isLost = (name: SliceName): boolean =>
     !(name in slices) && (name in damagedEntries || getBackupKey(name) in damagedEntries);
   if (unsavedSlices.some(isLost)) {
     slices.recovery = 'reset';
     unsavedSlices.push('recovery');
-  } else if (unsavedSlices.some(name => name in slices)) {
+  } else if (unsavedSlices.some(name => name in slices) || JOURNAL_KEY in damagedEntries) {
     slices.recovery ??= 'restored';
     unsavedSlices.push('recovery');
   }
-  return {
-    slices,
-    journal: decodeKey(JOURNAL_KEY, journalSchema) ?? null,
-    unsavedSlices,
-    damagedEntries,
-  };
+  return {slices, journal, unsavedSlices, damagedEntries};
 }

@@ -2,33 +2,33 @@ import {normalizeText, tokenizeText} from '../../../shared/lib/normalizeText';
 import type {LaunchableApp} from '../../../shared/native/guardBridge';
 import {HEBREW_APP_NAMES} from './hebrewAppNames';
 
+const ALIASES_BY_WORD = new Map(Object.entries(HEBREW_APP_NAMES));
+
 export interface SearchableApp {
   app: LaunchableApp;
+  /** The label, then its Hebrew spellings. */
   labelKey: string;
   searchKey: string;
 }
 
-/** Also ignores spaces, and whether ו and י are doubled. */
+/** Also ignores accents, spaces, and whether ו and י are doubled. */
 function toSearchKey(text: string): string {
-  return normalizeText(text)
-    .replaceAll(' ', '')
+  return normalizeText(text.normalize('NFD'))
+    .replace(/[ \u0300-\u036f]/g, '')
     .replace(/([וי])\1/g, '$1');
+}
+
+function toKeyWithAliases(name: string): string {
+  const aliases = tokenizeText(name).flatMap(word => ALIASES_BY_WORD.get(word)?.split(' ') ?? []);
+  return [name, ...aliases].map(toSearchKey).join(' ');
 }
 
 /** Returns `apps` sorted by label, with their search keys. */
 export function buildAppIndex(apps: readonly LaunchableApp[]): SearchableApp[] {
-  const aliasesByWord = new Map(Object.entries(HEBREW_APP_NAMES));
   return apps
     .map(app => {
-      const aliases = tokenizeText(`${app.label} ${app.packageName}`).flatMap(
-        word => aliasesByWord.get(word)?.split(' ') ?? [],
-      );
-      const labelKey = toSearchKey(app.label);
-      return {
-        app,
-        labelKey,
-        searchKey: [labelKey, ...[app.packageName, ...aliases].map(toSearchKey)].join(' '),
-      };
+      const labelKey = toKeyWithAliases(app.label);
+      return {app, labelKey, searchKey: `${labelKey} ${toKeyWithAliases(app.packageName)}`};
     })
     .sort((first, second) => (first.labelKey < second.labelKey ? -1 : 1));
 }

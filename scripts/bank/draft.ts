@@ -52,6 +52,7 @@ export function compileDraft(key: ChapterKey, draft: string, corpus: CorpusChapt
   const spoiled: SpoiledQuestion[] = [];
   const errors: string[] = [];
   const sections = draft
+    .replace(/^\ufeff/, '')
     .split(/^## /m)
     .slice(1)
     .map(sectionBlock => {

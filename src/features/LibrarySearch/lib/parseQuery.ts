@@ -13,13 +13,14 @@ const IGNORED_RANGES =
 const WORD_RANGES = 'א-תa-zA-Z0-9';
 const IGNORED_RUN = `[${IGNORED_RANGES}]*`;
 const WORD_START = `(?:^|[^${WORD_RANGES}${IGNORED_RANGES}])${IGNORED_RUN}`;
-const WORD_END = `(?!${IGNORED_RUN}[${WORD_RANGES}])`;
+const WORD_END = `(?![א-ת]|${IGNORED_RUN}[${WORD_RANGES}])`;
 /** The particles in the orders that Hebrew allows, as in "וכשב" or "שמה". */
 const PARTICLES = 'ו?(?:ש|כש|לכש|מש)?(?:ה|ב|ל|כ|מ|כב|מה|מל)?'.replace(
   /[א-ת]/g,
   letter => `(?:${letter}${IGNORED_RUN})`,
 );
-const NON_PARTICLE = '[אגדזחטינסעפצקרת]';
+/** Letters that cannot all be particles: a quick way to reject the end of a longer word. */
+const NON_PARTICLES = '[אגדזחטינסעפצקרת][והבלמשכ]*';
 
 const FINAL_FORMS: Record<string, string> = {כ: 'ך', מ: 'ם', נ: 'ן', פ: 'ף', צ: 'ץ'};
 const LETTERS_RAREST_FIRST = 'טגזסצקפחדנעכאשברמתלהיו';
@@ -46,17 +47,17 @@ function findRarestIndex(letterPatterns: readonly string[]): number {
 
 /**
  * The pattern consumes `word` from its rarest letter on, and checks the start of the word in
- * lookbehinds, the cheaper one first. `tokenizeText` leaves no metacharacter in `word`.
+ * lookbehinds, the cheapest cases first. `tokenizeText` leaves no metacharacter in `word`.
  */
 function compileWord(word: string, ending: string): RegExp {
   const letterPatterns = [...word].map((letter, index, letters) =>
     getLetterPattern(letter, index === letters.length - 1),
   );
-  const whole = letterPatterns.join(IGNORED_RUN);
+  const plain = letterPatterns.join('');
+  const marked = letterPatterns.join(IGNORED_RUN);
   const tail = letterPatterns.slice(findRarestIndex(letterPatterns)).join(IGNORED_RUN);
-  return new RegExp(
-    `${tail}(?<!${NON_PARTICLE}${whole})${ending}(?<=${WORD_START}${PARTICLES}${whole})`,
-  );
+  const start = `(?<!${NON_PARTICLES}${plain})(?<= ${plain}|${WORD_START}${PARTICLES}${marked})`;
+  return new RegExp(tail + ending + start);
 }
 
 /**

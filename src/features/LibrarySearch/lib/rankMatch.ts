@@ -27,23 +27,26 @@ export function rankBody(
   heading: string,
   body: string,
 ): MatchRank | undefined {
-  const bodyTerms = terms.filter(({wholeWord}) => !wholeWord.test(heading));
-  const offsets: number[] = [];
-  const hasEveryTerm = bodyTerms.every(({partialWord}) => {
+  let firstOffset = body.length;
+  let lastOffset = 0;
+  let hasWholeWords = true;
+  for (const {wholeWord, partialWord} of terms) {
+    if (wholeWord.test(heading)) {
+      continue;
+    }
     const offset = body.search(partialWord);
-    offsets.push(offset);
-    return offset >= 0;
-  });
-  if (!hasEveryTerm) {
-    return undefined;
+    if (offset < 0) {
+      return undefined;
+    }
+    firstOffset = Math.min(firstOffset, offset);
+    lastOffset = Math.max(lastOffset, offset);
+    if (hasWholeWords && wholeWord !== partialWord) {
+      // No whole match precedes the first partial one, so this scan starts at that word.
+      hasWholeWords = wholeWord.test(body.slice(body.lastIndexOf(' ', offset) + 1));
+    }
   }
-  // No whole match precedes the first partial one, so the second scan starts at that word.
-  const hasWholeWords = bodyTerms.every(({wholeWord}, index) =>
-    wholeWord.test(body.slice(body.lastIndexOf(' ', offsets[index]) + 1)),
-  );
   if (!hasWholeWords) {
     return 'partialWords';
   }
-  const distance = Math.max(...offsets) - Math.min(...offsets);
-  return distance <= NEARBY_DISTANCE ? 'nearbyWords' : 'scatteredWords';
+  return lastOffset - firstOffset <= NEARBY_DISTANCE ? 'nearbyWords' : 'scatteredWords';
 }

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {countSections, findBook} from '../../entities/QuestionBank';
-import {useProgressCaption} from '../../features/LearningProgress/ui';
+import {findBook} from '../../entities/QuestionBank';
 import {PracticeFooter} from '../../features/Practice/ui';
 import {useServices} from '../../shared/store/hooks';
 import {RowGroup, ScrollBody, StackScreen} from '../../shared/ui';
+import {BookOverview} from './components/BookOverview';
 import {ChapterRow} from './components/ChapterRow';
 
 export function BookScreen({route}: ScreenProps<'Book'>): ReactElement {
@@ -12,11 +12,11 @@ export function BookScreen({route}: ScreenProps<'Book'>): ReactElement {
   if (!book) {
     throw new Error(`The catalog has no book "${bookId}"`);
   }
-  const caption = useProgressCaption(bookId, countSections(book));
   return (
     <StackScreen title={book.title}>
       <ScrollBody>
-        <RowGroup title={caption}>
+        <BookOverview book={book} />
+        <RowGroup>
           {book.chapters.map(chapter => (
             <ChapterRow key={chapter.id} chapter={chapter} />
           ))}

@@ -1,17 +1,16 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, SearchField, SPACING, StackScreen} from '../../shared/ui';
+import {Column, SearchField, SPACING, StackScreen} from '../../shared/ui';
 import {HitList} from './components/HitList';
 import {SearchIntro} from './components/SearchIntro';
+import {SearchStatus} from './components/SearchStatus';
 import {useLibrarySearch} from './hooks/useLibrarySearch';
 
 export function SearchScreen(): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const results = useLibrarySearch(query);
-  const count = results.hits.length;
-  const isSearching = results.query !== query || !results.isComplete;
   return (
     <StackScreen title={t('library.search.title')}>
       <Column gap="sm" style={styles.search}>
@@ -21,11 +20,7 @@ export function SearchScreen(): ReactElement {
           onChange={setQuery}
           autoFocus
         />
-        {count > 0 && (
-          <AppText aria-live="polite" variant="small" color="textSecondary" limitScale>
-            {isSearching ? t('library.search.searching') : t('library.search.resultCount', {count})}
-          </AppText>
-        )}
+        <SearchStatus query={query} results={results} />
       </Column>
       {results.terms.length > 0 ? (
         <HitList results={results} />

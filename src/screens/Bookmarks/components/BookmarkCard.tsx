@@ -4,10 +4,11 @@ import {StyleSheet} from 'react-native';
 import {formatSectionRef, type SectionLocation} from '../../../entities/QuestionBank';
 import {BookCover} from '../../../entities/QuestionBank/ui';
 import {BookmarkToggle} from '../../../entities/Reading/ui';
-import {Card, Column, ListRow, SPACING} from '../../../shared/ui';
+import {Card, Column, ListRow, SPACING, useHasLargeText} from '../../../shared/ui';
 
 export function BookmarkCard({location}: {location: SectionLocation}): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const {book, section} = location;
   return (
     <Card flush style={styles.card}>
@@ -15,7 +16,7 @@ export function BookmarkCard({location}: {location: SectionLocation}): ReactElem
         <ListRow
           title={section.title}
           caption={formatSectionRef(location)}
-          leading={<BookCover bookId={book.id} width={33} />}
+          leading={!hasLargeText && <BookCover bookId={book.id} width={33} />}
           trailing={null}
           onPress={() => navigation.navigate('Reader', {sectionId: section.id})}
         />

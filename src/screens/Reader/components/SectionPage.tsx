@@ -44,7 +44,8 @@ export function SectionPage({location, params}: SectionPageProps): ReactElement 
       testID="reader"
       stickyHeaderIndices={NOTICE_INDICES}
       scrollEventThrottle={16}
-      onScroll={event => scroll.handleScroll(event.nativeEvent.contentOffset.y)}>
+      onContentSizeChange={scroll.handleContentSize}
+      onScroll={event => scroll.handleScroll(event.nativeEvent)}>
       <View style={[styles.heading, passage && styles.paper]}>
         <SectionHeading location={location} highlights={arrival.headingHighlights} scale={scale} />
         {passage && (

@@ -1,10 +1,12 @@
 import {type RefObject, useRef} from 'react';
-import type {LayoutChangeEvent, LayoutRectangle, ScrollView} from 'react-native';
+import type {LayoutChangeEvent, LayoutRectangle, NativeScrollEvent, ScrollView} from 'react-native';
 import {getPointAtOffset, getPointOffset, type ParagraphBox} from '../lib/paragraphGeometry';
 import type {ScrollTarget, StudyBlock} from '../lib/resolveArrival';
 
 /** How far below the top of the viewport a target rests: room for context and the pinned notice. */
 const TARGET_INSET = 72;
+/** A target above this offset is already in view, and scrolling would only cut the heading. */
+const MIN_TARGET_OFFSET = 200;
 
 type Block = 'passage' | StudyBlock;
 
@@ -14,7 +16,8 @@ interface ReaderScroll {
   /** Returns the `onLayout` of a view whose parent starts at the top of the scrolling content. */
   measureBlock: (block: Block) => (event: LayoutChangeEvent) => void;
   handleParagraphLayout: (paragraph: number, layout: LayoutRectangle) => void;
-  handleScroll: (scrollOffset: number) => void;
+  handleContentSize: (width: number, height: number) => void;
+  handleScroll: (event: NativeScrollEvent) => void;
 }
 
 /**
@@ -29,6 +32,7 @@ export function useReaderScroll(
   const targetRef = useRef(initialTarget);
   const blockOffsets = useRef<Partial<Record<Block, number>>>({}).current;
   const paragraphBoxes = useRef<ParagraphBox[]>([]).current;
+  const contentHeight = useRef(0);
   const isScrollScheduled = useRef(false);
 
   function getTargetOffset(target: ScrollTarget): number | undefined {
@@ -49,7 +53,8 @@ export function useReaderScroll(
       isScrollScheduled.current = false;
       const offset = targetRef.current && getTargetOffset(targetRef.current);
       if (offset !== undefined) {
-        scrollRef.current?.scrollTo({y: offset - TARGET_INSET, animated: false});
+        const y = offset < MIN_TARGET_OFFSET ? 0 : offset - TARGET_INSET;
+        scrollRef.current?.scrollTo({y, animated: false});
       }
     });
   }
@@ -70,11 +75,16 @@ export function useReaderScroll(
       paragraphBoxes[paragraph - 1] = layout;
       scheduleScroll();
     },
-    handleScroll(scrollOffset) {
-      if (isScrollScheduled.current) {
+    handleContentSize(_width, height) {
+      contentHeight.current = height;
+    },
+    handleScroll({contentOffset, contentSize}) {
+      // A resize moves the offset before its layout events arrive; that move is not the user's.
+      const isLayoutStale = Math.abs(contentSize.height - contentHeight.current) > 1;
+      if (isLayoutStale || isScrollScheduled.current) {
         return;
       }
-      const passageOffset = scrollOffset + TARGET_INSET - (blockOffsets.passage ?? 0);
+      const passageOffset = contentOffset.y + TARGET_INSET - (blockOffsets.passage ?? 0);
       const point = passageOffset < 0 ? undefined : getPointAtOffset(paragraphBoxes, passageOffset);
       targetRef.current = point;
       onParagraphReached(point?.paragraph ?? 1);

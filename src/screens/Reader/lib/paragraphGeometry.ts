@@ -1,4 +1,8 @@
+import {normalizeText} from '../../../shared/lib/normalizeText';
 import type {WordRange} from '../../../shared/lib/wordRange';
+
+/** The estimate aims this many words early, so that its error never hides the word. */
+const MARGIN_WORD_COUNT = 3;
 
 /** A position that survives a change of text size. */
 export interface PassagePoint {
@@ -13,10 +17,12 @@ export interface ParagraphBox {
   height: number;
 }
 
-/** Native text cannot measure a nested span, so a word's line is estimated from its index. */
+/** Native text cannot measure a nested span, so a word's line is estimated from letter counts. */
 export function getWordPoint(passageText: string, {paragraph, fromWord}: WordRange): PassagePoint {
-  const wordCount = passageText.split('\n')[paragraph - 1]?.split(' ').length ?? 1;
-  return {paragraph, share: (fromWord - 1) / wordCount};
+  const text = passageText.split('\n')[paragraph - 1] ?? '';
+  const precedingWords = text.split(' ', Math.max(0, fromWord - 1 - MARGIN_WORD_COUNT));
+  const precedingLength = normalizeText(precedingWords.join(' ')).length;
+  return {paragraph, share: precedingLength / Math.max(1, normalizeText(text).length)};
 }
 
 /** Returns undefined until the paragraph of `point` is measured. */

@@ -1,8 +1,8 @@
 export const progress = {
   title: 'התקדמות',
-  learntOf_one: 'נלמדה הלכה אחת מתוך {{total}}',
-  learntOf_two: 'נלמדו שתי הלכות מתוך {{total}}',
-  learntOf_other: 'נלמדו {{count}} הלכות מתוך {{total}}',
+  learntOf_one: 'נלמדה הלכה אחת מתוך\u00a0{{total}}',
+  learntOf_two: 'נלמדו שתי הלכות מתוך\u00a0{{total}}',
+  learntOf_other: 'נלמדו {{count}} הלכות מתוך\u00a0{{total}}',
   status: {learnt: 'נלמדה', missed: 'לחזרה'},
   learnt: {
     total_one: 'למדתם הלכה אחת',

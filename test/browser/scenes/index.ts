@@ -1,4 +1,5 @@
+import {libraryScenes} from './libraryScenes';
 import {settingsScenes} from './settingsScenes';
 import {wallScenes} from './wallScenes';
 
-export const SCENES = {...settingsScenes, ...wallScenes};
+export const SCENES = {...libraryScenes, ...settingsScenes, ...wallScenes};

@@ -40,6 +40,9 @@ export function connectBridge(): AppThunk {
       };
     }
 
+    // Read before subscribing: if this throws, a retried start must not subscribe twice.
+    dispatch(refreshPermissions());
+
     bridge.foregroundChanged(catchErrors(event => dispatch(handleForegroundEvent(event))));
     bridge.settingsScreenMatched(catchErrors(event => dispatch(settingsScreenMatched(event))));
     bridge.packageChanged(catchErrors(event => dispatch(packageChanged(event))));
@@ -55,7 +58,6 @@ export function connectBridge(): AppThunk {
     bridge.clockChanged(catchErrors(() => dispatch({type: 'bridge/clockChanged'})));
     bridge.wakeUp(catchErrors(() => dispatch({type: 'bridge/wakeUp'})));
 
-    dispatch(refreshPermissions());
     try {
       dispatch(refreshSystemPackages());
       dispatch(

@@ -73,9 +73,9 @@ export function createRuntime({storage, readBankAsset, ...platform}: AppDependen
 
   async function start(): Promise<void> {
     store.dispatch(storageStatusChanged({phase: 'loading'}));
-    let loaded: LoadedState;
     try {
-      loaded = await loadState(storage).catch(() => loadState(storage));
+      const loaded = await loadState(storage).catch(() => loadState(storage));
+      store.dispatch(resumeGuard(loaded));
     } catch (error) {
       // Without `ready()`, the native cover stays over the guarded apps.
       store.dispatch(
@@ -85,7 +85,6 @@ export function createRuntime({storage, readBankAsset, ...platform}: AppDependen
       );
       return;
     }
-    store.dispatch(resumeGuard(loaded));
     services.bridge.ready();
   }
 

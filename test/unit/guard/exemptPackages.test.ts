@@ -27,6 +27,13 @@ describe('exempt packages', () => {
     },
   );
 
+  it('a guarded app that becomes the launcher gets no native cover', async () => {
+    const {phone} = await createGuardingDriver();
+    phone.state.systemPackages.launchers = ['x'];
+    phone.openApp('x');
+    expect(phone.state.nativeConfig.guardedPackages).not.toContain('x');
+  });
+
   it('a former launcher is guarded again', async () => {
     const {phone} = await createGuardingDriver();
     phone.state.systemPackages.launchers = ['x'];

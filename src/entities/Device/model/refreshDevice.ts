@@ -8,8 +8,12 @@ export function refreshPermissions(): AppThunk {
 }
 
 export function refreshSystemPackages(): AppThunk {
-  return (dispatch, _getState, {bridge}) => {
-    dispatch(systemPackagesRead(bridge.getSystemPackages()));
+  return (dispatch, getState, {bridge}) => {
+    const systemPackages = bridge.getSystemPackages();
+    // An equal value keeps its identity, so the native config is not sent again before each wall.
+    if (JSON.stringify(systemPackages) !== JSON.stringify(getState().device.systemPackages)) {
+      dispatch(systemPackagesRead(systemPackages));
+    }
   };
 }
 

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {selectGuardStatus} from '../../../entities/Device';
+import {isExemptPackage, selectGuardStatus} from '../../../entities/Device';
 import {selectHasConsent} from '../../../entities/Settings';
 import type {NativeConfig} from '../../../shared/native/guardBridge';
 
@@ -8,12 +8,13 @@ const selectNativeConfig = createSelector(
   selectGuardStatus,
   (state: RootState) => state.settings.uninstallProtection,
   (state: RootState) => state.guardedApps,
-  (consent, status, uninstallProtection, guardedApps): NativeConfig => ({
+  (state: RootState) => state.device.systemPackages,
+  (consent, status, uninstallProtection, guardedApps, systemPackages): NativeConfig => ({
     consent,
     uninstallProtection,
     usagePolling: status === 'fallback',
     guardedPackages: Object.values(guardedApps)
-      .filter(({enabled}) => enabled)
+      .filter(({enabled, packageName}) => enabled && !isExemptPackage(packageName, systemPackages))
       .map(({packageName}) => packageName),
   }),
 );

@@ -55,7 +55,10 @@ function compileWord(word: string, ending: string): RegExp {
   );
   const plain = letterPatterns.join('');
   const marked = letterPatterns.join(IGNORED_RUN);
-  const tail = letterPatterns.slice(findRarestIndex(letterPatterns)).join(IGNORED_RUN);
+  // The tail runs at every candidate, where an alternation fails faster than IGNORED_RUN.
+  const tail = letterPatterns
+    .slice(findRarestIndex(letterPatterns))
+    .reduce((pattern, letter) => `${pattern}(?:${letter}|[${IGNORED_RANGES}]+${letter})`);
   const start = `(?<!${NON_PARTICLES}${plain})(?<= ${plain}|${WORD_START}${PARTICLES}${marked})`;
   return new RegExp(tail + ending + start);
 }

@@ -13,6 +13,7 @@ export * from './FieldError';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useClockValue';
 export * from './hooks/useCloseScreen';
+export * from './hooks/useDeferredRows';
 export * from './hooks/useWindowTraits';
 export * from './Icon';
 export * from './IconAction';

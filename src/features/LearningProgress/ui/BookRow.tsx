@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type CatalogBook, countSections} from '../../../entities/QuestionBank';
 import {BookCover} from '../../../entities/QuestionBank/ui';
 import {ProgressRow} from './ProgressRow';
 
-export function BookRow({book}: {book: CatalogBook}): ReactElement {
+export const BookRow = memo(({book}: {book: CatalogBook}): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sectionCount = countSections(book);
@@ -22,4 +22,4 @@ export function BookRow({book}: {book: CatalogBook}): ReactElement {
       onPress={() => navigation.navigate('Book', {bookId: book.id})}
     />
   );
-}
+});

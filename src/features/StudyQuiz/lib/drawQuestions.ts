@@ -1,9 +1,7 @@
 import {getParentId, type Question, type QuestionBank} from '../../../entities/QuestionBank';
 import {QUIZ_LENGTH} from '../../../entities/Quiz';
 import type {LastAnswers, QuizAttempt} from '../../../entities/QuizAttempt';
-import {pickWeighted, type Random} from '../../../shared/lib/random';
-
-const WEIGHTS = {missed: 12, unseen: 3, known: 1};
+import type {Random} from '../../../shared/lib/random';
 
 interface DrawOptions {
   candidateIds: readonly string[];
@@ -13,9 +11,18 @@ interface DrawOptions {
   random: Random;
 }
 
+/** Missed, unseen and known questions are drawn in the ratio 12:3:1. */
+function getAcceptanceProbability(wasCorrect: boolean | undefined): number {
+  if (wasCorrect === undefined) {
+    return 3 / 12;
+  }
+  return wasCorrect ? 1 / 12 : 1;
+}
+
 /**
  * Draws up to QUIZ_LENGTH valid questions. Where the candidates allow, they come from different
- * sections, and then from outside `recentAttempts`.
+ * sections, and then from outside `recentAttempts`. Rejection sampling looks at a few dozen ids,
+ * however large the bank is.
  */
 export function drawQuestions({
   candidateIds,
@@ -25,38 +32,30 @@ export function drawQuestions({
   random,
 }: DrawOptions): Question[] {
   const recentIds = new Set(recentAttempts.flatMap(({questionIds}) => questionIds));
-  const drawnSectionIds = new Set<string>();
   const questions: Question[] = [];
-
-  const isNotRecent = (id: string): boolean => !recentIds.has(id);
-  const isInNewSection = (id: string): boolean => !drawnSectionIds.has(getParentId(id));
-  const getWeight = (id: string): number => {
-    const wasCorrect = lastAnswers[id];
-    if (wasCorrect === undefined) {
-      return WEIGHTS.unseen;
-    }
-    return wasCorrect ? WEIGHTS.known : WEIGHTS.missed;
+  const getPenalty = (id: string): number => {
+    const repeatsSection = questions.some(({sectionId}) => sectionId === getParentId(id));
+    return (repeatsSection ? 2 : 0) + (recentIds.has(id) ? 1 : 0);
   };
 
-  const remainingIds = [...candidateIds];
-  while (questions.length < QUIZ_LENGTH) {
-    const pool = filterIfAny(filterIfAny(remainingIds, isInNewSection), isNotRecent);
-    const pickedId = pickWeighted(pool, getWeight, random);
-    if (pickedId === undefined) {
-      break;
+  let pool = [...candidateIds];
+  for (let allowedPenalty = 0; pool.length > 0; allowedPenalty += 1) {
+    const skippedIds: string[] = [];
+    while (pool.length > 0 && questions.length < QUIZ_LENGTH) {
+      const index = Math.floor(random() * pool.length);
+      const id = pool[index]!;
+      if (getPenalty(id) > allowedPenalty) {
+        pool.splice(index, 1);
+        skippedIds.push(id);
+      } else if (random() < getAcceptanceProbability(lastAnswers[id])) {
+        pool.splice(index, 1);
+        const question = bank.getQuestion(id);
+        if (question) {
+          questions.push(question);
+        }
+      }
     }
-    remainingIds.splice(remainingIds.indexOf(pickedId), 1);
-    const question = bank.getQuestion(pickedId);
-    if (question) {
-      questions.push(question);
-      drawnSectionIds.add(question.sectionId);
-    }
+    pool = skippedIds;
   }
   return questions;
-}
-
-/** Returns the ids that satisfy `predicate`, or all of `ids` when none does. */
-function filterIfAny(ids: string[], predicate: (id: string) => boolean): string[] {
-  const matches = ids.filter(predicate);
-  return matches.length > 0 ? matches : ids;
 }

@@ -17,14 +17,12 @@ for (const [sceneName, scene] of Object.entries(SCENES)) {
   test(`${sceneName} is accessible`, async ({preview, page}) => {
     await preview.openScene(scene);
 
-    const controls = await page
-      .locator(CONTROLS)
-      .evaluateAll(elements =>
-        elements.map(element => ({
-          name: element.ariaLabel ?? element.textContent,
-          size: Math.min(element.offsetWidth, element.offsetHeight),
-        })),
-      );
+    const controls = await page.locator(CONTROLS).evaluateAll(elements =>
+      elements.map(element => ({
+        name: element.ariaLabel ?? element.textContent,
+        size: Math.min(element.offsetWidth, element.offsetHeight),
+      })),
+    );
     expect(controls.filter(({size}) => size < MIN_TARGET_SIZE)).toEqual([]);
     expect(controls.filter(({name}) => !isHebrewOrAppLabel(name))).toEqual([]);
 

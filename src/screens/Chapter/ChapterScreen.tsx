@@ -3,10 +3,8 @@ import {findChapter, formatChapterRef} from '../../entities/QuestionBank';
 import {useProgressCaption} from '../../features/LearningProgress/ui';
 import {PracticeFooter} from '../../features/Practice/ui';
 import {useServices} from '../../shared/store/hooks';
-import {RowGroup, ScrollBody, StackScreen, useDeferredRows} from '../../shared/ui';
+import {RowGroup, ScrollBody, StackScreen} from '../../shared/ui';
 import {SectionRow} from './components/SectionRow';
-
-const VISIBLE_ROW_COUNT = 11;
 
 export function ChapterScreen({route}: ScreenProps<'Chapter'>): ReactElement {
   const {chapterId} = route.params;
@@ -16,12 +14,11 @@ export function ChapterScreen({route}: ScreenProps<'Chapter'>): ReactElement {
   }
   const {title, sections} = location.chapter;
   const caption = useProgressCaption(chapterId, sections.length);
-  const rows = useDeferredRows(sections, VISIBLE_ROW_COUNT);
   return (
     <StackScreen title={title} subtitle={formatChapterRef(location)}>
       <ScrollBody>
-        <RowGroup title={caption}>
-          {rows.map(section => (
+        <RowGroup visibleRowCount={11} title={caption}>
+          {sections.map(section => (
             <SectionRow key={section.id} section={section} />
           ))}
         </RowGroup>

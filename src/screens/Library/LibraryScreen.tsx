@@ -5,25 +5,22 @@ import {BookAttribution, NoRulingNotice} from '../../entities/QuestionBank/ui';
 import {BookRow} from '../../features/LearningProgress/ui';
 import {useServices} from '../../shared/store/hooks';
 import {
+  AfterFirstPaint,
   Callout,
   IconAction,
   RowGroup,
   ScrollBody,
   Section,
   StackScreen,
-  useDeferredRows,
 } from '../../shared/ui';
 import {ContinueReadingCard} from './components/ContinueReadingCard';
 import {PracticeTiles} from './components/PracticeTiles';
 import {SearchButton} from './components/SearchButton';
 
-const VISIBLE_ROW_COUNT = 7;
-
 export function LibraryScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {books, hasText} = useServices().bank.getCatalog();
-  const rows = useDeferredRows(books, VISIBLE_ROW_COUNT);
   return (
     <StackScreen
       title={t('library.title')}
@@ -41,15 +38,17 @@ export function LibraryScreen(): ReactElement {
         {!hasText && (
           <Callout tone="primary" icon="robot-outline" text={t('library.summariesOnly')} />
         )}
-        <RowGroup title={t('library.books')}>
-          {rows.map(book => (
+        <RowGroup visibleRowCount={6} title={t('library.books')}>
+          {books.map(book => (
             <BookRow key={book.id} book={book} />
           ))}
         </RowGroup>
-        <Section title={t('library.aboutText')}>
-          <BookAttribution />
-          <NoRulingNotice />
-        </Section>
+        <AfterFirstPaint>
+          <Section title={t('library.aboutText')}>
+            <BookAttribution />
+            <NoRulingNotice />
+          </Section>
+        </AfterFirstPaint>
       </ScrollBody>
     </StackScreen>
   );

@@ -3,7 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {formatHours, mergeWindows, scheduleDeleted} from '../../entities/Schedule';
 import {WeekChart} from '../../entities/Schedule/ui';
 import {ChangeFooter, DestructiveEditRow} from '../../features/Loosening/ui';
-import {AppText, Card, DiscardPrompt, Row, ScrollBody, StackScreen} from '../../shared/ui';
+import {
+  AfterFirstPaint,
+  AppText,
+  Card,
+  DiscardPrompt,
+  Row,
+  ScrollBody,
+  StackScreen,
+} from '../../shared/ui';
 import {AppsField} from './components/AppsField';
 import {DaysField} from './components/DaysField';
 import {TimeField} from './components/TimeField';
@@ -29,21 +37,23 @@ export function ScheduleEditorScreen({route}: ScreenProps<'ScheduleEditor'>): Re
           )}
         </Card>
         <AppsField control={control} />
-        {validValues && (
-          <Card flush>
-            <WeekChart intervals={mergeWindows([validValues])} />
-          </Card>
-        )}
-        {scheduleId !== undefined && (
-          <Card flush>
-            <DestructiveEditRow
-              icon="trash-can-outline"
-              title={t('schedules.delete')}
-              edit={scheduleDeleted({id: scheduleId})}
-              confirmation={t('schedules.confirmDelete', {returnObjects: true})}
-            />
-          </Card>
-        )}
+        <AfterFirstPaint>
+          {validValues && (
+            <Card flush>
+              <WeekChart intervals={mergeWindows([validValues])} />
+            </Card>
+          )}
+          {scheduleId !== undefined && (
+            <Card flush>
+              <DestructiveEditRow
+                icon="trash-can-outline"
+                title={t('schedules.delete')}
+                edit={scheduleDeleted({id: scheduleId})}
+                confirmation={t('schedules.confirmDelete', {returnObjects: true})}
+              />
+            </Card>
+          )}
+        </AfterFirstPaint>
       </ScrollBody>
       <ChangeFooter plan={plan} onSave={submitForm} />
       <DiscardPrompt hasChanges={hasUnsavedChanges} />

@@ -1,6 +1,7 @@
 /** Niqqud, cantillation, every kind of geresh and quote mark, and bidi control characters. */
-const IGNORED_CHARACTERS =
-  /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7'"`׳״‘’“”„\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+export const IGNORED_RANGES =
+  '\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\'"`׳״‘’“”„\u200e\u200f\u202a-\u202e\u2066-\u2069';
+const IGNORED_CHARACTERS = new RegExp(`[${IGNORED_RANGES}]`, 'g');
 const SEPARATORS = /[\s!-/:-@[-_{-~\u05be\u05c0\u05c3\u2010-\u2027]+/g;
 const FINAL_LETTERS = /[ךםןףץ]/g;
 

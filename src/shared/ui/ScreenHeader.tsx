@@ -19,11 +19,11 @@ export function ScreenHeader({title, subtitle, onBack, actions}: ScreenHeaderPro
     <Row gap="xs" style={styles.header}>
       <IconAction icon="arrow-right" label={t('common.back')} onPress={onBack} />
       <Column fill>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" numberOfLines={2} limitScale>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" limitScale>
             {subtitle}
           </AppText>
         )}

@@ -1,4 +1,5 @@
 export * from './ActionButton';
+export * from './AfterFirstPaint';
 export * from './AppText';
 export * from './BrandHeading';
 export * from './BrandMark';
@@ -13,7 +14,6 @@ export * from './FieldError';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useClockValue';
 export * from './hooks/useCloseScreen';
-export * from './hooks/useDeferredRows';
 export * from './hooks/useWindowTraits';
 export * from './Icon';
 export * from './IconAction';

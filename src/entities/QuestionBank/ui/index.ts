@@ -8,3 +8,4 @@ export * from './NumeralBadge';
 export * from './OptionLine';
 export * from './PassageText';
 export * from './QuestionLinkCard';
+export * from './SourceRefRow';

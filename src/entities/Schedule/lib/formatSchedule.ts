@@ -1,13 +1,14 @@
 import {i18n} from '../../../shared/config/i18n';
 import type {ScheduleHours} from './guardedIntervals';
 
+const DAY_NAMES = i18n.t('common.weekdays', {returnObjects: true});
+
 /** `days` must be sorted and not empty. */
 export function formatDays(days: readonly number[]): string {
-  const names = i18n.t('common.weekdays', {returnObjects: true});
-  const getName = (day: number): string => names[day] ?? '';
+  const getName = (day: number): string => DAY_NAMES[day] ?? '';
   const first = Math.min(...days);
   const last = Math.max(...days);
-  if (days.length === names.length) {
+  if (days.length === DAY_NAMES.length) {
     return i18n.t('schedules.everyDay');
   }
   if (days.length > 2 && last - first === days.length - 1) {

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {MINUTES_PER_DAY} from '../../../shared/lib/time';
 import type {Schedule} from '../model/schedulesSlice';
 
@@ -52,13 +53,12 @@ export function getAppSchedules(schedules: readonly Schedule[], packageName: str
 }
 
 /** An app with no window is guarded all week. */
-export function getGuardedIntervals(
-  schedules: readonly Schedule[],
-  packageName: string,
-): WeekInterval[] {
-  const windows = getAppSchedules(schedules, packageName);
-  return windows.length === 0 ? [{start: 0, end: MINUTES_PER_WEEK}] : mergeWindows(windows);
-}
+export const getGuardedIntervals = weakMapMemoize(
+  (schedules: readonly Schedule[], packageName: string): WeekInterval[] => {
+    const windows = getAppSchedules(schedules, packageName);
+    return windows.length === 0 ? [{start: 0, end: MINUTES_PER_WEEK}] : mergeWindows(windows);
+  },
+);
 
 export function coversInterval(merged: readonly WeekInterval[], interval: WeekInterval): boolean {
   return merged.some(({start, end}) => start <= interval.start && interval.end <= end);

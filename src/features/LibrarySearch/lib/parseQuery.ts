@@ -1,4 +1,4 @@
-import {tokenizeText} from '../../../shared/lib/normalizeText';
+import {IGNORED_RANGES, tokenizeText} from '../../../shared/lib/normalizeText';
 
 // The query is normalised but the text is not: normalising the text takes far longer than
 // scanning it, so each pattern skips the characters that `normalizeText` would remove.
@@ -8,8 +8,6 @@ const MIN_WORD_LENGTH = 2;
 /** A shorter word is the start of too many unrelated ones. */
 const MIN_PARTIAL_LENGTH = 3;
 
-const IGNORED_RANGES =
-  '\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\'"`׳״‘’“”„\u200e\u200f\u202a-\u202e\u2066-\u2069';
 const WORD_RANGES = 'א-תa-zA-Z0-9';
 const IGNORED_RUN = `[${IGNORED_RANGES}]*`;
 const WORD_START = `(?:^|[^${WORD_RANGES}${IGNORED_RANGES}])${IGNORED_RUN}`;

@@ -30,10 +30,13 @@ function findAppLoosenings(before: Rules, after: Rules): Loosening[] {
 
 /** Disabled and uninstalled apps count too, since their rules can come back without a quiz. */
 function findScheduleLoosenings(before: Rules, after: Rules): Loosening[] {
-  if (before.schedules === after.schedules) {
-    return [];
-  }
+  const changedWindows = [
+    ...before.schedules.filter(schedule => !after.schedules.includes(schedule)),
+    ...after.schedules.filter(schedule => !before.schedules.includes(schedule)),
+  ];
+  const affectedPackages = new Set(changedWindows.flatMap(({packageNames}) => packageNames));
   const appLabels = Object.values(after.guardedApps)
+    .filter(({packageName}) => affectedPackages.has(packageName))
     .filter(({packageName}) => {
       const intervalsAfter = getGuardedIntervals(after.schedules, packageName);
       return !getGuardedIntervals(before.schedules, packageName).every(interval =>

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Cooldown} from '../../../entities/Quiz';
 import {useServices} from '../../../shared/store/hooks';
-import {Section} from '../../../shared/ui';
+import {AfterFirstPaint, Section} from '../../../shared/ui';
 import {AnswerReview} from './AnswerReview';
 import {CooldownTimer} from './CooldownTimer';
 import {SourceText} from './SourceText';
@@ -30,9 +30,11 @@ export function CooldownStep({cooldown, header, onRetry}: CooldownStepProps): Re
             title={t('quiz.wrong')}
             subtitle={t('quiz.cooldown.hint')}
           />
-          <Section title={question.sourceRef}>
-            <SourceText question={question} highlightEvidence />
-          </Section>
+          <AfterFirstPaint>
+            <Section title={question.sourceRef}>
+              <SourceText question={question} highlightEvidence />
+            </Section>
+          </AfterFirstPaint>
         </>
       )}
     </StepLayout>

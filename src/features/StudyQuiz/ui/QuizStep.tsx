@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isQuizPassed, type Quiz, type QuizTarget} from '../../../entities/Quiz';
 import {useAppDispatch, useServices} from '../../../shared/store/hooks';
-import {ActionButton, AppText, Column, useIsTallWindow} from '../../../shared/ui';
+import {ActionButton, AfterFirstPaint, AppText, Column, useIsTallWindow} from '../../../shared/ui';
 import {answerQuestion} from '../model/answerQuestion';
 import {AnswerReview} from './AnswerReview';
 import {BookExcerpt} from './BookExcerpt';
@@ -90,8 +90,10 @@ export function QuizStep({
         question={question}
         chosenOption={getOptionText(item.answer.optionIndex)}
       />
-      {question.sourceExcerpt !== null && <BookExcerpt text={question.sourceExcerpt} />}
-      <SourceLink question={question} highlightEvidence />
+      <AfterFirstPaint>
+        {question.sourceExcerpt !== null && <BookExcerpt text={question.sourceExcerpt} />}
+        <SourceLink question={question} highlightEvidence />
+      </AfterFirstPaint>
     </StepLayout>
   );
 }

@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoRulingNotice} from '../../../entities/QuestionBank/ui';
+import {NoRulingNotice, SourceRefRow} from '../../../entities/QuestionBank/ui';
 import {useServices} from '../../../shared/store/hooks';
-import {ActionButton, AppText, Column, Icon, ModalCard, Row, Touchable} from '../../../shared/ui';
+import {ActionButton, ModalCard, Touchable} from '../../../shared/ui';
 import {SourceText, type SourceTextProps} from './SourceText';
 
 /** The source reference, which opens its passage. */
@@ -15,15 +15,7 @@ export function SourceLink(props: SourceTextProps): ReactElement {
   return (
     <>
       <Touchable onPress={() => setOpen(true)}>
-        <Row gap="sm">
-          <Icon name="book-open-page-variant-outline" size={20} color="primary" />
-          <Column fill>
-            <AppText variant="smallMedium" color="primary">
-              {t('quiz.openSource', {sourceRef})}
-            </AppText>
-          </Column>
-          <Icon name="chevron-left" size={20} color="primary" />
-        </Row>
+        <SourceRefRow sourceRef={sourceRef} />
       </Touchable>
       {isOpen && (
         <ModalCard

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {NoRulingNotice} from '../../../entities/QuestionBank/ui';
-import {Column, defineStyles, ScrollBody, SPACING} from '../../../shared/ui';
+import {NoticeFooter} from '../../../entities/QuestionBank/ui';
+import {Column, ScrollBody, SPACING} from '../../../shared/ui';
 
 /** Longer than Android's double-tap timeout of 300 ms. */
 const INPUT_DELAY_MS = 350;
@@ -13,7 +13,6 @@ interface StepLayoutProps {
 
 /** One step of a quiz. It ignores touches at first, so a double tap never acts on two steps. */
 export function StepLayout({children, actions}: StepLayoutProps): ReactElement {
-  const styles = useSheet();
   const [acceptsInput, setAcceptsInput] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
@@ -23,21 +22,10 @@ export function StepLayout({children, actions}: StepLayoutProps): ReactElement {
   return (
     <Column fill>
       <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
-      <View style={styles.footer}>
-        {actions && (
-          <Column gap="sm" style={styles.actions}>
-            {actions}
-          </Column>
-        )}
-        <NoRulingNotice />
-      </View>
+      <NoticeFooter>{actions}</NoticeFooter>
       {!acceptsInput && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Column>
   );
 }
 
-const useSheet = defineStyles(colors => ({
-  content: {gap: SPACING.md, paddingBottom: SPACING.xs},
-  footer: {paddingHorizontal: SPACING.lg, borderTopWidth: 1, borderColor: colors.divider},
-  actions: {paddingTop: SPACING.sm},
-}));
+const styles = StyleSheet.create({content: {gap: SPACING.md, paddingBottom: SPACING.xs}});

@@ -1,2 +1,3 @@
 export * from './GatingQuiz';
 export * from './QuizStep';
+export * from './StepLayout';

@@ -5,6 +5,7 @@ import {appRemoved, type GuardedApp, MINUTES_PER_PASS_RANGE} from '../../../enti
 import {ChangeFooter, DestructiveEditRow, useRuleForm} from '../../../features/Loosening/ui';
 import {useAppSelector} from '../../../shared/store/hooks';
 import {
+  AfterFirstPaint,
   DiscardPrompt,
   MinutesField,
   RowGroup,
@@ -39,26 +40,28 @@ export function AppForm({app}: {app: GuardedApp}): ReactElement {
           quickChoices={QUICK_CHOICES}
         />
         <ScheduleLinks control={control} packageName={packageName} schedules={schedules} />
-        <RowGroup>
-          <Controller
-            control={control}
-            name="enabled"
-            render={({field}) => (
-              <SwitchRow
-                icon="shield-check-outline"
-                title={t('appDetail.enabled')}
-                caption={t('appDetail.enabledCaption')}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <DestructiveEditRow
-            icon="trash-can-outline"
-            title={t('appDetail.remove')}
-            edit={appRemoved({packageName})}
-          />
-        </RowGroup>
+        <AfterFirstPaint>
+          <RowGroup>
+            <Controller
+              control={control}
+              name="enabled"
+              render={({field}) => (
+                <SwitchRow
+                  icon="shield-check-outline"
+                  title={t('appDetail.enabled')}
+                  caption={t('appDetail.enabledCaption')}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+            <DestructiveEditRow
+              icon="trash-can-outline"
+              title={t('appDetail.remove')}
+              edit={appRemoved({packageName})}
+            />
+          </RowGroup>
+        </AfterFirstPaint>
       </ScrollBody>
       {isDirty && <ChangeFooter plan={plan} onSave={submitForm} />}
       <DiscardPrompt hasChanges={isDirty} />

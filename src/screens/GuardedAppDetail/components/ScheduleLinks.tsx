@@ -20,7 +20,7 @@ export function ScheduleLinks({control, packageName, schedules}: ScheduleLinksPr
   const {field} = useController({control, name: 'scheduleIds'});
   const linkedSchedules = schedules.filter(({id}) => field.value.includes(id));
   return (
-    <RowGroup title={t('appDetail.schedules')}>
+    <RowGroup title={t('appDetail.schedules')} visibleRowCount={4}>
       {linkedSchedules.length > 0 ? (
         <WeekChart intervals={mergeWindows(linkedSchedules)} />
       ) : (

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {countCorrectAnswers, isQuizPassed, type Quiz} from '../../../entities/Quiz';
 import type {PracticeScope} from '../../../features/Practice';
 import {useHasQuestions} from '../../../features/Practice/ui';
-import {StepLayout} from '../../../features/StudyQuiz/ui/StepLayout';
+import {StepLayout} from '../../../features/StudyQuiz/ui';
 import {ActionButton, Callout, Row, useAnnouncement} from '../../../shared/ui';
 import {AnsweredQuestionCard} from './AnsweredQuestionCard';
 

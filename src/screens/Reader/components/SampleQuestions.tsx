@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Question} from '../../../entities/QuestionBank';
 import {PracticeButton} from '../../../features/Practice/ui';
-import {Column, Section, useDeferredRows} from '../../../shared/ui';
+import {AfterFirstPaint, Column, Section} from '../../../shared/ui';
 import {SampleQuestionCard} from './SampleQuestionCard';
 
 interface SampleQuestionsProps {
@@ -24,18 +24,18 @@ export function SampleQuestions({
     ...questions.filter(({id}) => id === openQuestionId),
     ...questions.filter(({id}) => id !== openQuestionId),
   ];
-  const rows = useDeferredRows(orderedQuestions, openQuestionId ? questions.length : 1);
+  const cards = orderedQuestions.map(question => (
+    <SampleQuestionCard
+      key={question.id}
+      question={question}
+      initiallyOpen={question.id === openQuestionId}
+      onShowEvidence={onShowEvidence}
+    />
+  ));
   return (
     <Column gap="lg">
       <Section title={t('library.reader.questions')}>
-        {rows.map(question => (
-          <SampleQuestionCard
-            key={question.id}
-            question={question}
-            initiallyOpen={question.id === openQuestionId}
-            onShowEvidence={onShowEvidence}
-          />
-        ))}
+        {openQuestionId ? cards : <AfterFirstPaint>{cards}</AfterFirstPaint>}
       </Section>
       <PracticeButton scope={{kind: 'section', id: sectionId}} />
     </Column>

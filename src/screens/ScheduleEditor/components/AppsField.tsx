@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppIcon} from '../../../entities/Device/ui';
@@ -8,7 +8,7 @@ import {useAppSelector} from '../../../shared/store/hooks';
 import {CheckboxRow, FieldError, RowGroup, Section} from '../../../shared/ui';
 import type {ScheduleFormValues} from '../lib/scheduleForm';
 
-export function AppsField({control}: {control: Control<ScheduleFormValues>}): ReactElement {
+export const AppsField = memo(({control}: {control: Control<ScheduleFormValues>}): ReactElement => {
   const {t} = useTranslation();
   const apps = useAppSelector(selectInstalledGuardedApps);
   const {field, fieldState} = useController({control, name: 'packageNames'});
@@ -19,7 +19,7 @@ export function AppsField({control}: {control: Control<ScheduleFormValues>}): Re
   return (
     <Section title={t('schedules.apps')}>
       <FieldError message={fieldState.error?.message} />
-      <RowGroup>
+      <RowGroup visibleRowCount={6}>
         {apps.map(({packageName, label}) => (
           <CheckboxRow
             key={packageName}
@@ -32,4 +32,4 @@ export function AppsField({control}: {control: Control<ScheduleFormValues>}): Re
       </RowGroup>
     </Section>
   );
-}
+});

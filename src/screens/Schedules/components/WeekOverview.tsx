@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import type {GuardedApp} from '../../../entities/GuardedApp';
-import {getAppSchedules, getGuardedIntervals, type Schedule} from '../../../entities/Schedule';
+import {getGuardedIntervals, type Schedule} from '../../../entities/Schedule';
 import {WeekChart} from '../../../entities/Schedule/ui';
 import {Card, ChoiceChip, Section, SPACING} from '../../../shared/ui';
 
@@ -15,8 +15,8 @@ interface WeekOverviewProps {
 export function WeekOverview({apps, schedules}: WeekOverviewProps): ReactElement {
   const {t} = useTranslation();
   const [chosenPackage, setChosenPackage] = useState<string>();
-  const hasWindow = ({packageName}: GuardedApp): boolean =>
-    getAppSchedules(schedules, packageName).length > 0;
+  const scheduledPackages = new Set(schedules.flatMap(({packageNames}) => packageNames));
+  const hasWindow = ({packageName}: GuardedApp): boolean => scheduledPackages.has(packageName);
   const orderedApps = [...apps.filter(hasWindow), ...apps.filter(app => !hasWindow(app))];
   const selectedPackage = chosenPackage ?? orderedApps[0]?.packageName ?? '';
   return (
@@ -24,6 +24,7 @@ export function WeekOverview({apps, schedules}: WeekOverviewProps): ReactElement
       <Card flush>
         <FlatList
           horizontal
+          initialNumToRender={5}
           data={orderedApps}
           keyExtractor={({packageName}) => packageName}
           renderItem={({item}) => (

@@ -19,7 +19,7 @@ export function WindowList({
     return count === 0 ? t('schedules.noApps') : t('schedules.appCount', {count});
   };
   return (
-    <RowGroup title={t('schedules.windows')}>
+    <RowGroup visibleRowCount={5} title={t('schedules.windows')}>
       {schedules.map(schedule => (
         <ListRow
           key={schedule.id}

@@ -37,7 +37,8 @@ function appendParagraph(section: CorpusSection, element: HTMLElement): void {
   for (const strong of element.querySelectorAll('strong')) {
     strong.set_content(BOLD_START + strong.innerHTML + BOLD_END);
   }
-  const markedText = element.text;
+  // The files break the line after </strong>, which would leave a space before punctuation.
+  const markedText = element.text.replace(/(?<=\ue001)\s+(?=[:,.;?!)])/g, '');
   if (cleanText(markedText) === '') {
     return;
   }

@@ -38,7 +38,7 @@ export const SAMPLE_APPS: SampleApp[] = [
     'grid',
     'M12 12h11v11H12zM25 25h11v11H25zM12 25h11v11H12z',
   ),
-  createApp('example.streamo', 'Streamo', '#1E293B', 'video', 'M10 13h28v18H10zM18 34h12v3H18z'),
+  createApp('example.streamo', 'Streamo', '#4338CA', 'video', 'M10 13h28v18H10zM18 34h12v3H18z'),
   createApp(
     'example.metzia',
     'מציאה: קניות, קופונים ומבצעים',

@@ -98,17 +98,17 @@ test.describe('schedule editor', () => {
   });
 
   test('a window widened to 8:00 is saved at once', async ({preview}) => {
-    await preview.getByRole('textbox', 'שעת התחלה').fill('8:00');
+    await preview.getByRole('textbox', 'משעה').fill('8:00');
     await preview.tap('אישור השינוי');
     await expect(preview.getByRole('button', 'מ־08:00 עד 17:00')).toBeVisible();
   });
 
   test('an abandoned quiz keeps the typed time', async ({preview}) => {
-    await preview.getByRole('textbox', 'שעת סיום').fill('1230');
+    await preview.getByRole('textbox', 'עד שעה').fill('1230');
     await preview.tap('המשך לחידון');
     await expect(preview.getByText('צמצום שעות השמירה')).toBeVisible();
     await preview.pressBack();
-    await expect(preview.getByRole('textbox', 'שעת סיום')).toHaveValue('12:30');
+    await expect(preview.getByRole('textbox', 'עד שעה')).toHaveValue('12:30');
   });
 
   test('no days get a message', async ({preview}) => {

@@ -10,11 +10,19 @@ interface CalloutProps {
   icon: IconName;
   title?: string;
   text?: string;
+  limitScale?: boolean;
   /** An action, shown under the text. */
   children?: ReactNode;
 }
 
-export function Callout({tone, icon, title, text, children}: CalloutProps): ReactElement {
+export function Callout({
+  tone,
+  icon,
+  title,
+  text,
+  limitScale,
+  children,
+}: CalloutProps): ReactElement {
   const colors = useColors();
   return (
     <Column gap="md" style={[styles.callout, {backgroundColor: colors[tone].tint}]}>
@@ -26,7 +34,11 @@ export function Callout({tone, icon, title, text, children}: CalloutProps): Reac
               {title}
             </AppText>
           )}
-          {text !== undefined && <AppText variant="small">{text}</AppText>}
+          {text !== undefined && (
+            <AppText variant="small" limitScale={limitScale}>
+              {text}
+            </AppText>
+          )}
         </Column>
       </Row>
       {children}

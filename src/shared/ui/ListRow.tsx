@@ -11,6 +11,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   caption?: string;
+  /** Decorative; left out at large text sizes, where the text needs the width. */
   icon?: IconName;
   tone?: Tone;
   /** Shown in place of `icon`. */
@@ -35,7 +36,7 @@ export function ListRow({
   const accessory = status && !hasLargeText ? status : trailing;
   const content = (
     <>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {icon && !hasLargeText ? <IconBadge icon={icon} tone={tone} /> : leading}
       <Column fill>
         <AppText variant="bodyMedium" color={tone === 'error' ? 'error' : 'text'}>
           {title}

@@ -5,7 +5,7 @@ import {Column} from './Stack';
 export function Statistic({value, label}: {value: string; label: string}): ReactElement {
   return (
     <Column fill accessible>
-      <AppText variant="title" color="primary" centered>
+      <AppText variant="title" color="primary" centered limitScale>
         {value}
       </AppText>
       <AppText variant="small" color="textSecondary" centered>

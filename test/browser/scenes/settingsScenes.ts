@@ -49,7 +49,7 @@ export const settingsScenes: Record<string, Scene> = {
   'schedule-editor-invalid': {
     async navigate(preview) {
       await preview.tap('לוח זמנים', 'שעות העבודה');
-      await preview.getByRole('textbox', 'שעת סיום').fill('9');
+      await preview.getByRole('textbox', 'עד שעה').fill('9');
       await preview.tap('אישור השינוי');
     },
   },

@@ -27,7 +27,7 @@ export function ChangeFooter({plan, onSave}: ChangeFooterProps): ReactElement {
   return (
     <ScreenFooter>
       {(hasImmediateEdits || outcome !== 'immediate') && (
-        <Callout {...OUTCOME_APPEARANCE[outcome]} text={text} />
+        <Callout {...OUTCOME_APPEARANCE[outcome]} text={text} limitScale />
       )}
       <ActionButton
         label={t(outcome === 'quiz' ? 'change.saveWithQuiz' : 'common.save')}

@@ -35,7 +35,7 @@ export function CooldownTimer({
   return (
     <>
       <Column gap="xs">
-        <AppText variant="smallMedium" color="primary" centered style={styles.countdown}>
+        <AppText variant="smallMedium" color="primary" centered limitScale style={styles.countdown}>
           {seconds > 0 ? t('quiz.cooldown.wait', {count: seconds}) : t('quiz.cooldown.ready')}
         </AppText>
         <View style={styles.track}>

@@ -9,7 +9,6 @@ export const FONTS = {
 } as const;
 
 export const TYPOGRAPHY = {
-  display: {fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38},
   headline: {fontFamily: FONTS.bold, fontSize: 24, lineHeight: 32},
   title: {fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 28},
   subtitle: {fontFamily: FONTS.semibold, fontSize: 18, lineHeight: 26},

@@ -25,8 +25,8 @@ export const schedules = {
   appCount_two: 'שתי אפליקציות',
   appCount_other: '{{count}} אפליקציות',
   days: 'ימים',
-  start: 'שעת התחלה',
-  end: 'שעת סיום',
+  start: 'משעה',
+  end: 'עד שעה',
   apps: 'על אילו אפליקציות',
   needsApps: {
     title: 'עוד אין אפליקציות בשמירה',

@@ -2,7 +2,6 @@ import {composeApp, type ComposedApp} from '../src/app/composeApp';
 import type {BankAssetReader} from '../src/entities/QuestionBank';
 import type {FakePhone} from '../test/standIns/FakePhone';
 import {createPhoneState, LAUNCHER_PACKAGE, OWN_PACKAGE} from '../test/standIns/phoneState';
-import {dispatchBackPress} from './androidBehaviour';
 import {createSampleSnapshot} from './sampleSnapshot';
 import {createFreshSnapshot, createPhone, type Snapshot, SNAPSHOT_STORAGE_KEY} from './snapshot';
 
@@ -84,10 +83,11 @@ export class Simulator {
   pressBack(): void {
     const {state, bridge} = this.phone;
     const navigator = state.frontPackage === OWN_PACKAGE ? this.app.navigationRef.current : null;
-    if (navigator && dispatchBackPress()) {
-      return;
-    }
-    if (navigator?.canGoBack()) {
+    // Paper listens for Back only on Android; a tap on the scrim dismisses its dialog the same way.
+    const scrim = document.querySelector<HTMLElement>('[data-testid=modal-backdrop]');
+    if (navigator && scrim) {
+      scrim.click();
+    } else if (navigator?.canGoBack()) {
       navigator.goBack();
     } else {
       this.phone.openApp(

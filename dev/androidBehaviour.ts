@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {
-  BackHandler,
   Dimensions,
   I18nManager,
   StyleSheet,
@@ -63,19 +62,4 @@ function applyFontScale(component: object): void {
 
 if (fontScale !== 1) {
   [Text, TextInput].forEach(applyFontScale);
-}
-
-type BackListener = () => boolean | null | undefined;
-
-const backListeners = new Set<BackListener>();
-Object.assign(BackHandler, {
-  addEventListener: (_eventName: string, listener: BackListener) => {
-    backListeners.add(listener);
-    return {remove: () => backListeners.delete(listener)};
-  },
-});
-
-/** Offers a Back press to the newest listener first. Returns whether one consumed it. */
-export function dispatchBackPress(): boolean {
-  return [...backListeners].reverse().some(listener => listener());
 }

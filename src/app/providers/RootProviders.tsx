@@ -7,7 +7,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider} from 'react-redux';
 import {i18n} from '../../shared/config/i18n';
 import {ServicesContext} from '../../shared/store/hooks';
-import type {IconName, SeyagTheme} from '../../shared/ui';
+import {DialogHost, type IconName, InputLockProvider, type SeyagTheme} from '../../shared/ui';
 import type {Runtime} from '../createRuntime';
 
 const PAPER_SETTINGS: ProviderProps['settings'] = {
@@ -29,9 +29,11 @@ export function RootProviders({runtime, theme, children}: RootProvidersProps): R
         <Provider store={runtime.store}>
           <ServicesContext value={runtime.services}>
             <I18nextProvider i18n={i18n}>
-              <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-                {children}
-              </PaperProvider>
+              <InputLockProvider>
+                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                  <DialogHost>{children}</DialogHost>
+                </PaperProvider>
+              </InputLockProvider>
             </I18nextProvider>
           </ServicesContext>
         </Provider>

@@ -28,7 +28,7 @@ export function AppsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const apps = useAppSearch(query);
   const isSpent = useAppSelector(state => isBudgetSpent(state.budget));
-  const {lastAddition, setGuarded, dismissUndo} = useAppToggle();
+  const {lastAddedApp, setGuarded, dismissUndo} = useAppToggle();
   return (
     <StackScreen title={t('apps.title')}>
       <Column gap="sm" style={styles.search}>
@@ -38,9 +38,9 @@ export function AppsScreen(): ReactElement {
         </AppText>
       </Column>
       <AppList apps={apps} onChange={setGuarded} />
-      {lastAddition && (
+      {lastAddedApp && (
         <Snackbar
-          key={lastAddition.app.packageName}
+          key={lastAddedApp.packageName}
           visible
           duration={SNACKBAR_DURATION_MS}
           onDismiss={dismissUndo}
@@ -48,9 +48,9 @@ export function AppsScreen(): ReactElement {
           action={{
             label: t('apps.undo'),
             contentStyle: styles.undo,
-            onPress: () => setGuarded(lastAddition.app, false),
+            onPress: () => setGuarded(lastAddedApp, false),
           }}>
-          {t('apps.added', {app: lastAddition.app.label})}
+          {t('apps.added', {app: lastAddedApp.label})}
         </Snackbar>
       )}
       <ScreenFooter>

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {AppText} from './AppText';
+import {useRegisterDialog} from './DialogHost';
 import {useAnnouncement} from './hooks/useAnnouncement';
+import {useTransitionInputLock} from './InputLock';
 import {Column} from './Stack';
 import {CONTENT_COLUMN, defineStyles, RADII, SPACING} from './theme';
 
@@ -26,6 +28,8 @@ export function ModalCard({
   const {t} = useTranslation();
   const styles = useSheet();
   useAnnouncement(title);
+  useRegisterDialog();
+  useTransitionInputLock();
   return (
     <Portal>
       <Modal

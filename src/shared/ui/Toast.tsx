@@ -1,6 +1,6 @@
 import {createContext, type ReactElement, type ReactNode, useContext, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
+import {Column} from './Stack';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -12,24 +12,24 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
-/** Shows brief messages that outlive the screen that sent them. They take no touches. */
+/** Shows a brief message, which outlives the screen that sent it and ends at the next touch. */
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const [message, setMessage] = useState<string | null>(null);
+  // Returning false leaves the touch to its target.
+  const dismissToast = (): false => {
+    setMessage(null);
+    return false;
+  };
   return (
     <ToastContext value={setMessage}>
-      {children}
-      {message !== null && (
-        <Snackbar
-          key={message}
-          visible
-          duration={TOAST_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          style={styles.toast}>
-          {message}
-        </Snackbar>
-      )}
+      <Column fill onStartShouldSetResponderCapture={dismissToast}>
+        {children}
+        {message !== null && (
+          <Snackbar key={message} visible duration={TOAST_DURATION_MS} onDismiss={dismissToast}>
+            {message}
+          </Snackbar>
+        )}
+      </Column>
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({toast: {pointerEvents: 'none'}});

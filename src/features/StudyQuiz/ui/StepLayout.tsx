@@ -1,30 +1,21 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {NoticeFooter} from '../../../entities/QuestionBank/ui';
-import {Column, ScrollBody, SPACING} from '../../../shared/ui';
-
-/** Longer than Android's double-tap timeout of 300 ms. */
-const INPUT_DELAY_MS = 350;
+import {ScrollBody, SPACING, useTransitionInputLock} from '../../../shared/ui';
 
 interface StepLayoutProps {
   children: ReactNode;
   actions?: ReactNode;
 }
 
-/** One step of a quiz. It ignores touches at first, so a double tap never acts on two steps. */
+/** One step of a quiz. Give each step its own `key`, so that a double tap never acts on two. */
 export function StepLayout({children, actions}: StepLayoutProps): ReactElement {
-  const [acceptsInput, setAcceptsInput] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  useTransitionInputLock();
   return (
-    <Column fill>
+    <>
       <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
       <NoticeFooter>{actions}</NoticeFooter>
-      {!acceptsInput && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-    </Column>
+    </>
   );
 }
 

@@ -1,13 +1,14 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {appRemoved} from '../../../entities/GuardedApp';
 import {addGuardedApp, type Addition, undoAddition} from '../../../features/Loosening';
 import {useSubmitChange} from '../../../features/Loosening/ui';
 import type {LaunchableApp} from '../../../shared/native/guardBridge';
 import {useAppDispatch} from '../../../shared/store/hooks';
+import {useLockInput} from '../../../shared/ui';
 
 interface AppToggle {
-  /** The addition that can still be undone. */
-  lastAddition: Addition | null;
+  /** The app whose undo is on offer. */
+  lastAddedApp: LaunchableApp | null;
   setGuarded: (app: LaunchableApp, guarded: boolean) => void;
   dismissUndo: () => void;
 }
@@ -15,22 +16,26 @@ interface AppToggle {
 export function useAppToggle(): AppToggle {
   const dispatch = useAppDispatch();
   const submitChange = useSubmitChange();
-  const [lastAddition, setLastAddition] = useState<Addition | null>(null);
+  const lockInput = useLockInput();
+  const additionsByPackage = useRef(new Map<string, Addition>());
+  const [lastAddedApp, setLastAddedApp] = useState<LaunchableApp | null>(null);
 
   const setGuarded = useCallback(
     (app: LaunchableApp, guarded: boolean): void => {
+      const {packageName} = app;
+      setLastAddedApp(guarded ? app : null);
       if (guarded) {
-        setLastAddition(dispatch(addGuardedApp(app)));
+        additionsByPackage.current.set(packageName, dispatch(addGuardedApp(app)));
         return;
       }
-      setLastAddition(null);
-      const wasUndone =
-        lastAddition?.app.packageName === app.packageName && dispatch(undoAddition(lastAddition));
-      if (!wasUndone) {
-        submitChange([appRemoved({packageName: app.packageName})]);
+      // Closing the snackbar reveals another app's row under the finger.
+      lockInput();
+      const addition = additionsByPackage.current.get(packageName);
+      if (!addition || !dispatch(undoAddition(addition))) {
+        submitChange([appRemoved({packageName})]);
       }
     },
-    [dispatch, lastAddition, submitChange],
+    [dispatch, lockInput, submitChange],
   );
-  return {lastAddition, setGuarded, dismissUndo: () => setLastAddition(null)};
+  return {lastAddedApp, setGuarded, dismissUndo: () => setLastAddedApp(null)};
 }

@@ -61,7 +61,7 @@ test('6: an abandoned raise leaves the minutes at 5', async ({preview}) => {
   await preview.open();
   await preview.tap('Pixly');
   await preview.getByRole('radio', '15 דקות').click();
-  await preview.tap('המשך לחידון');
+  await preview.tap('מעבר לחידון');
   await expect(preview.getByText('מ־5 ל־15 דקות')).toBeVisible();
   await preview.pressBack();
   await expect(preview.getByRole('textbox')).toHaveValue('5');
@@ -102,7 +102,7 @@ test('9: the fallback walls within three seconds', async ({preview}) => {
 
 test('10: a Sunday to Thursday window leaves Friday free', async ({preview}) => {
   await preview.open({start: '2027-01-15T10:00:00'});
-  await preview.tap('לוח זמנים', 'שעות העבודה', 'המשך לחידון');
+  await preview.tap('לוח זמנים', 'שעות העבודה', 'מעבר לחידון');
   await preview.passQuiz();
   await expect(preview.getByText('השבוע במבט אחד')).toBeVisible();
   await preview.launchApp('Pixly');

@@ -26,7 +26,7 @@ function readParagraphs() {
 
 async function openReader(preview: Preview, withoutText = false, sectionId = SECTION_ID) {
   await preview.open({withoutText, prepare: preparePosition(sectionId)});
-  await preview.tap('ספרייה', 'המשך קריאה');
+  await preview.tap('ספרייה', 'המשך הקריאה');
 }
 
 describeBothBuilds(withoutText => {
@@ -52,7 +52,7 @@ describeBothBuilds(withoutText => {
     await preview.tap('ההלכה הקודמת');
     await expect(preview.getByRole('heading', lastSection.title)).toBeVisible();
     await preview.pressBack();
-    await expect(preview.getByRole('button', 'המשך קריאה')).toContainText(lastSection.title);
+    await expect(preview.getByRole('button', 'המשך הקריאה')).toContainText(lastSection.title);
   });
 
   test('the text size survives a restart', async ({preview, page}) => {
@@ -62,7 +62,7 @@ describeBothBuilds(withoutText => {
     await openReader(preview, withoutText);
     await preview.tap('גודל הטקסט', 'הגדלת הטקסט', 'הגדלת הטקסט');
     await page.reload();
-    await preview.tap('ספרייה', 'המשך קריאה');
+    await preview.tap('ספרייה', 'המשך הקריאה');
     await expect(text).toHaveCSS('font-size', withoutText ? '20px' : '22px');
   });
 
@@ -136,7 +136,7 @@ describeWithText(() => {
       expect(await page.evaluate('simulator.snapshot.entries.reading')).toContain('"paragraph":3');
     }).toPass({timeout: 15_000});
     await page.reload();
-    await preview.tap('ספרייה', 'המשך קריאה');
+    await preview.tap('ספרייה', 'המשך הקריאה');
     await expect(paragraph).toBeInViewport();
   });
 
@@ -218,7 +218,7 @@ test('a position and a bookmark that left the bank are not offered', async ({pre
   });
   await preview.tap('ספרייה');
   await expect(preview.getByRole('button', 'סימניות')).toBeVisible();
-  await expect(preview.getByRole('button', 'המשך קריאה')).toHaveCount(0);
+  await expect(preview.getByRole('button', 'המשך הקריאה')).toHaveCount(0);
   await preview.tap('סימניות');
   await expect(preview.getByText('עדיין אין סימניות')).toBeVisible();
 });

@@ -49,14 +49,14 @@ test.describe('app detail', () => {
       await preview.getByRole('textbox').fill(text);
       await preview.tap('אישור השינוי');
       await expect(preview.getByRole('alert')).toContainText(message);
-      await preview.tap('חזרה', 'יציאה בלי לשמור');
+      await preview.tap('חזרה', 'ויתור ויציאה');
       await expect(preview.getByRole('button', 'Pixly 5 דקות')).toBeVisible();
     });
   }
 
   test('a passed quiz applies minutes typed with spaces', async ({preview}) => {
     await preview.getByRole('textbox').fill(' 15 ');
-    await preview.tap('המשך לחידון');
+    await preview.tap('מעבר לחידון');
     await preview.passQuiz();
     await expect(preview.getByRole('textbox')).toHaveValue('15');
   });
@@ -65,7 +65,7 @@ test.describe('app detail', () => {
     await preview.getByRole('textbox').fill('3');
     await preview.getByRole('switch').click();
     await expect(preview.getByText('החלק המחמיר יחול מיד')).toBeVisible();
-    await preview.tap('המשך לחידון');
+    await preview.tap('מעבר לחידון');
     await expect(preview.getByText('השהיית השמירה')).toBeVisible();
     await preview.pressBack();
     await expect(preview.getByRole('textbox')).toHaveValue('3');
@@ -73,7 +73,7 @@ test.describe('app detail', () => {
   });
 
   test('leaving for the launcher closes the loosening quiz', async ({preview}) => {
-    await preview.tap('הגדלה', 'המשך לחידון');
+    await preview.tap('הגדלה', 'מעבר לחידון');
     await preview.launchApp('סייג');
     await expect(preview.getByRole('textbox')).toHaveValue('5');
   });
@@ -84,8 +84,24 @@ test.describe('app detail', () => {
     await expect(preview.getByText('בחרו אפליקציות לשמירה')).toBeVisible();
   });
 
+  test('typed minutes survive adding a window', async ({preview}) => {
+    await preview.getByRole('textbox').fill('2');
+    await preview.tap('חלון זמן חדש', 'מעבר לחידון');
+    await preview.passQuiz();
+    await expect(preview.getByRole('textbox', 'דקות לכל חידון')).toHaveValue('2');
+    await preview.tap('אישור השינוי', 'חזרה');
+    await expect(preview.getByRole('button', 'Pixly שתי דקות')).toBeVisible();
+  });
+
+  test('Back closes the passage and keeps the loosening quiz', async ({preview}) => {
+    await preview.tap('הגדלה', 'מעבר לחידון', 'לעיון:');
+    await preview.pressBack();
+    await expect(preview.getByRole('dialog')).toBeHidden();
+    await expect(preview.getByText('מ־5 ל־6 דקות')).toBeVisible();
+  });
+
   test('a window added from here is linked to the app', async ({preview}) => {
-    await preview.tap('חלון זמן חדש', 'המשך לחידון');
+    await preview.tap('חלון זמן חדש', 'מעבר לחידון');
     await preview.passQuiz();
     await expect(preview.getByRole('checkbox', 'ראשון עד חמישי')).toBeChecked();
   });
@@ -105,7 +121,7 @@ test.describe('schedule editor', () => {
 
   test('an abandoned quiz keeps the typed time', async ({preview}) => {
     await preview.getByRole('textbox', 'עד שעה').fill('1230');
-    await preview.tap('המשך לחידון');
+    await preview.tap('מעבר לחידון');
     await expect(preview.getByText('צמצום שעות השמירה')).toBeVisible();
     await preview.pressBack();
     await expect(preview.getByRole('textbox', 'עד שעה')).toHaveValue('12:30');
@@ -123,6 +139,17 @@ test.describe('schedule editor', () => {
     await preview.passQuiz();
     await expect(preview.getByRole('button', 'אפליקציה אחת')).toHaveText([/כל יום/]);
   });
+});
+
+test('a double tap that opens the picker guards no app', async ({preview, page}) => {
+  await page.clock.install();
+  await preview.open();
+  await preview.getByRole('button', 'הוספת אפליקציות').click({trial: true});
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await preview.getByRole('button', 'הוספת אפליקציות').click({force: true});
+  await preview.getByRole('checkbox', 'Loopi').click({force: true});
+  await page.clock.resume();
+  await expect(preview.getByRole('checkbox', 'Loopi')).not.toBeChecked();
 });
 
 test('a spent budget refuses a higher cap and says why', async ({preview}) => {

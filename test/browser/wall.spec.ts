@@ -96,7 +96,7 @@ test('the quiz resumes after the screen was locked', async ({preview}) => {
 test('the wall says when the budget has less left than a pass buys', async ({preview}) => {
   await preview.open({prepare: prepareBudget(8, 5)});
   await preview.launchApp('Pixly');
-  await expect(preview.wall).toContainText('נותרו רק 3:00');
+  await expect(preview.wall).toContainText('נותר פחות מזה: 3:00');
 });
 
 test('a notice comes a minute before the wall returns', async ({preview}) => {

@@ -25,10 +25,12 @@ export function BudgetScreen(): ReactElement {
   const {t} = useTranslation();
   const budget = useAppSelector(state => state.budget);
   const [isConfirming, setConfirming] = useState(false);
-  const {control, isDirty, plan, submitForm} = useRuleForm(
+  const {control, values, isDirty, plan, submitForm} = useRuleForm(
     {enabled: budget.enabled, cap: String(budget.capMinutes)},
-    values => getBudgetEdits(budget, values),
+    editedValues => getBudgetEdits(budget, editedValues),
   );
+  // The cap is hidden, and has no effect, while the budget stays off.
+  const hasChanges = isDirty && (values.enabled || budget.enabled);
   return (
     <StackScreen title={t('budget.title')}>
       <ScrollBody>
@@ -52,25 +54,27 @@ export function BudgetScreen(): ReactElement {
             )}
           />
         </Card>
-        <MinutesField
-          control={control}
-          name="cap"
-          label={t('budget.cap')}
-          range={CAP_MINUTES_RANGE}
-          step={5}
-          quickChoices={QUICK_CHOICES}
-        />
+        {values.enabled && (
+          <MinutesField
+            control={control}
+            name="cap"
+            label={t('budget.cap')}
+            range={CAP_MINUTES_RANGE}
+            step={5}
+            quickChoices={QUICK_CHOICES}
+          />
+        )}
         <AppText variant="small" color="textSecondary">
           {t('budget.explanation')}
         </AppText>
       </ScrollBody>
-      {isDirty && (
+      {hasChanges && (
         <ChangeFooter
           plan={plan}
           onSave={plan.spendsBudget ? () => setConfirming(true) : submitForm}
         />
       )}
-      {isConfirming && (
+      {isConfirming && plan.spendsBudget && (
         <ConfirmDialog
           title={t('budget.confirm.title')}
           body={t('budget.confirm.body', {
@@ -81,7 +85,7 @@ export function BudgetScreen(): ReactElement {
           onClose={() => setConfirming(false)}
         />
       )}
-      <DiscardPrompt hasChanges={isDirty} />
+      <DiscardPrompt hasChanges={hasChanges} />
     </StackScreen>
   );
 }

@@ -12,7 +12,7 @@ const prepareStudy = prepareAnswers({
   'shabat-4-2-1': false,
 });
 
-const continueReading = (preview: Preview) => preview.tap('ספרייה', 'המשך קריאה');
+const continueReading = (preview: Preview) => preview.tap('ספרייה', 'המשך הקריאה');
 
 function showResults(query: string) {
   return async (preview: Preview) => {
@@ -39,7 +39,7 @@ export const libraryScenes: Record<string, Scene> = {
   'reader-text-size': {
     prepare: preparePosition('tefilat_nashim-22-2'),
     navigate: preview =>
-      preview.tap('ספרייה', 'המשך קריאה', 'הוספת סימנייה', 'גודל הטקסט', 'הגדלת הטקסט'),
+      preview.tap('ספרייה', 'המשך הקריאה', 'הוספת סימנייה', 'גודל הטקסט', 'הגדלת הטקסט'),
   },
   'reader-answer': {
     prepare: prepareReading,

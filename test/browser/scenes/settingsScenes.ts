@@ -40,7 +40,7 @@ export const settingsScenes: Record<string, Scene> = {
   },
   'app-detail-raise': {navigate: preview => preview.tap('Pixly', 'הגדלה')},
   'app-detail-discard': {navigate: preview => preview.tap('Pixly', 'הגדלה', 'חזרה')},
-  'loosening-quiz': {navigate: preview => preview.tap('Pixly', 'הגדלה', 'המשך לחידון')},
+  'loosening-quiz': {navigate: preview => preview.tap('Pixly', 'הגדלה', 'מעבר לחידון')},
   'schedules-no-apps': {base: 'fresh', navigate: preview => preview.tap('סירוב', 'לוח זמנים')},
   'schedules-empty': {navigate: preview => preview.tap('לוח זמנים')},
   schedules: {base: 'sample', navigate: preview => preview.tap('לוח זמנים')},

@@ -5,6 +5,7 @@ import {useChangePlan, useSubmitChange} from './useChange';
 
 interface RuleForm<Values extends FieldValues> {
   control: Control<Values>;
+  values: Values;
   isDirty: boolean;
   plan: ChangePlan;
   submitForm: () => void;
@@ -18,19 +19,23 @@ export function useRuleForm<Values extends FieldValues>(
   storedValues: Values,
   toEdits: (values: Values) => RuleEdit[],
 ): RuleForm<Values> {
-  const {control, formState, handleSubmit, reset, watch} = useForm<Values>({
+  const {control, handleSubmit, reset, watch} = useForm<Values>({
     values: storedValues,
+    // A window added from this form changes `storedValues`, which must not erase typed input.
+    resetOptions: {keepDirtyValues: true},
     mode: 'onChange',
   });
-  const edits = toEdits(watch());
+  const values = watch();
+  const edits = toEdits(values);
   const submitChange = useSubmitChange();
   const submitValidForm = handleSubmit(() => {
-    reset();
+    reset(storedValues, {keepDirtyValues: false});
     submitChange(edits);
   });
   return {
     control,
-    isDirty: formState.isDirty,
+    values,
+    isDirty: JSON.stringify(values) !== JSON.stringify(storedValues),
     plan: useChangePlan(edits),
     submitForm: () => submitValidForm(),
   };

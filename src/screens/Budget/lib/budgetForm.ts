@@ -7,8 +7,11 @@ export interface BudgetFormValues {
   cap: string;
 }
 
-/** A single edit: a cap typed while turning the budget off must not apply on its own. */
+/** Ignores `cap` while the switch is off. */
 export function getBudgetEdits(budget: Budget, {enabled, cap}: BudgetFormValues): RuleEdit[] {
+  if (!enabled) {
+    return budget.enabled ? [budgetEdited({enabled})] : [];
+  }
   const capMinutes = parseInteger(cap, CAP_MINUTES_RANGE).value;
   const isChanged = enabled !== budget.enabled || capMinutes !== budget.capMinutes;
   return capMinutes !== undefined && isChanged ? [budgetEdited({enabled, capMinutes})] : [];

@@ -14,7 +14,8 @@ export function UnlockWall({app}: {app: GuardedApp}): ReactElement {
   const {packageName, label, minutesPerPass} = app;
   const budgetMs = useAppSelector(state => getBudgetRemainingMs(state.budget));
   const minutes = t('common.minutes', {count: minutesPerPass});
-  const lowBudgetNote = budgetMs < minutesPerPass * MINUTE_MS && (
+  const isBudgetLow = budgetMs < minutesPerPass * MINUTE_MS;
+  const lowBudgetNote = isBudgetLow && (
     <AppText variant="smallMedium" color="warning">
       {t('wall.unlock.lowBudget', {time: formatCountdown(budgetMs)})}
     </AppText>
@@ -29,7 +30,11 @@ export function UnlockWall({app}: {app: GuardedApp}): ReactElement {
       <GatingQuiz
         target={{purpose: 'unlock', packageName}}
         header={lowBudgetNote}
-        reward={t('wall.unlock.reward', {duration: minutes})}
+        reward={
+          isBudgetLow
+            ? t('wall.unlock.lowBudgetReward')
+            : t('wall.unlock.reward', {duration: minutes})
+        }
         finishLabel={t('wall.unlock.open', {app: label})}
       />
     </>

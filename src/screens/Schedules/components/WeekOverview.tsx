@@ -18,7 +18,8 @@ export function WeekOverview({apps, schedules}: WeekOverviewProps): ReactElement
   const scheduledPackages = new Set(schedules.flatMap(({packageNames}) => packageNames));
   const hasWindow = ({packageName}: GuardedApp): boolean => scheduledPackages.has(packageName);
   const orderedApps = [...apps.filter(hasWindow), ...apps.filter(app => !hasWindow(app))];
-  const selectedPackage = chosenPackage ?? orderedApps[0]?.packageName ?? '';
+  const selectedApp = apps.find(({packageName}) => packageName === chosenPackage) ?? orderedApps[0];
+  const selectedPackage = selectedApp?.packageName ?? '';
   return (
     <Section title={t('schedules.week')}>
       <Card flush>

@@ -24,7 +24,7 @@ export const about = {
     },
     codes: {
       invalidQuestion: 'שאלה פגומה הושמטה',
-      guardFailed: 'תקלה בשמירה',
+      guardFailed: 'תקלה במנגנון הנעילה',
       renderFailed: 'תקלה בהצגת מסך',
       writeFailed: 'כתיבת הנתונים נכשלה',
       dataDamaged: 'נמצאו נתונים פגומים',

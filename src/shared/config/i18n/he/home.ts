@@ -20,7 +20,7 @@ export const home = {
   showAll: 'הצגת כל {{count}} האפליקציות',
   perPass: '{{minutes}} לכל חידון',
   access: {
-    unguarded: 'מושהית',
+    unguarded: 'בלי שמירה',
     outsideSchedule: 'פתוחה',
     budgetSpent: 'עד חצות',
     granted: 'עוד {{time}}',

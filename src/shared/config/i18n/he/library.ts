@@ -13,7 +13,7 @@ export const library = {
   questionCount_one: 'שאלה אחת',
   questionCount_two: 'שתי שאלות',
   questionCount_other: '{{count}}\u00a0שאלות',
-  continueReading: 'המשך קריאה',
+  continueReading: 'המשך הקריאה',
   backToLibrary: 'חזרה לספרייה',
   bookmarks: {
     title: 'סימניות',

@@ -7,8 +7,8 @@ export const protection = {
   needsService: 'ההגנה פועלת רק כשהשמירה פועלת ושירות הנגישות מחובר.',
   serviceGroup: 'שירות השמירה',
   fallbackGroup: 'גיבוי, למקרה שהשירות כבוי',
-  granted: 'פועל',
-  missing: 'כבוי',
+  granted: 'יש אישור',
+  missing: 'להפעלה',
   consentNeeded: 'דרושה הסכמה',
   permissions: {
     service: {title: 'שירות הנגישות', caption: 'נועל את האפליקציה ברגע שהיא נפתחת'},

@@ -6,7 +6,7 @@ export const schedules = {
   add: 'חלון זמן חדש',
   edit: 'עריכת חלון זמן',
   delete: 'מחיקת החלון',
-  guardedHours: 'השמירה חלה {{hours}}.',
+  guardedHours: 'השמירה חלה {{hours}}. מחוץ לחלונות שלה, אפליקציה נפתחת בלי חידון.',
   untilMidnight: 'מ־{{start}} עד חצות',
   confirmDelete: {title: 'למחוק את החלון?', body: 'אפליקציה שתישאר בלי חלון תישמר כל השבוע.'},
   presetsTitle: 'הוספת חלון',

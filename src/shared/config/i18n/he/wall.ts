@@ -2,19 +2,20 @@ export const wall = {
   leave: 'יציאה',
   leaveToLauncher: 'יציאה למסך הבית',
   unlock: {
-    offer: 'החידון פותח {{minutes}}',
+    offer: 'החידון מקנה {{minutes}}',
     reward: 'קיבלתם {{duration}} של שימוש',
     open: 'פתיחת {{app, isolate}}',
-    lowBudget: 'במכסה היומית נותרו רק {{time}} דקות',
+    lowBudget: 'במכסה היומית נותר פחות מזה: {{time}}',
+    lowBudgetReward: 'קיבלתם את הזמן שנותר במכסה',
   },
   uninstall: {
     title: 'הגנה מפני הסרה',
     offer: 'החידון פותח את המסך לדקה',
     reward: 'מסך ההגדרות פתוח לדקה אחת',
-    open: 'המשך להגדרות',
+    open: 'מעבר להגדרות',
   },
   budget: {
     title: 'המכסה היומית נגמרה',
-    body: 'זה הגבול שקבעתם לעצמכם להיום. אפשר לחזור אל {{app, isolate}} מחר.',
+    body: 'זה הגבול שקבעתם לעצמכם להיום, ולכן גם חידון לא יפתח עכשיו את {{app, isolate}}.',
   },
 } as const;

@@ -22,14 +22,15 @@ export const SLICE_SCHEMAS = {
   cooldown: cooldownSchema,
   grants: grantsSchema,
   guardedApps: guardedAppsSchema,
-  lastAnswers: lastAnswersSchema,
   log: logSchema,
+  pastAnswers: lastAnswersSchema,
   pastDays: pastDaysSchema,
   reading: readingSchema,
   recovery: recoverySchema,
   schedules: schedulesSchema,
   settings: settingsSchema,
   today: todaySchema,
+  todayAnswers: lastAnswersSchema,
 };
 
 export type SliceName = keyof typeof SLICE_SCHEMAS;

@@ -7,7 +7,7 @@ import {grantsSlice} from '../../entities/Grant';
 import {guardedAppsSlice} from '../../entities/GuardedApp';
 import {pendingChangeSlice} from '../../entities/PendingChange';
 import {cooldownSlice, quizzesSlice} from '../../entities/Quiz';
-import {attemptsSlice, lastAnswersSlice} from '../../entities/QuizAttempt';
+import {attemptsSlice, pastAnswersSlice, todayAnswersSlice} from '../../entities/QuizAttempt';
 import {readingSlice} from '../../entities/Reading';
 import {schedulesSlice} from '../../entities/Schedule';
 import {settingsSlice} from '../../entities/Settings';
@@ -22,8 +22,8 @@ export const slicesReducer = combineSlices(
   deviceSlice,
   grantsSlice,
   guardedAppsSlice,
-  lastAnswersSlice,
   logSlice,
+  pastAnswersSlice,
   pastDaysSlice,
   pendingChangeSlice,
   quizzesSlice,
@@ -32,6 +32,7 @@ export const slicesReducer = combineSlices(
   schedulesSlice,
   settingsSlice,
   storageStatusSlice,
+  todayAnswersSlice,
   todaySlice,
   wallSlice,
 );

@@ -1,2 +1,2 @@
+export * from './model/answerSlices';
 export * from './model/attemptsSlice';
-export * from './model/lastAnswersSlice';

@@ -5,7 +5,7 @@ import {rootReducer} from '../../../src/app/store/rootReducer';
 import {dayEnded, getDayTotals, timeCharged} from '../../../src/entities/DailyUsage';
 import {logSlice} from '../../../src/entities/DiagnosticLog';
 import {grantIssued} from '../../../src/entities/Grant';
-import {answerRecorded, attemptFinished} from '../../../src/entities/QuizAttempt';
+import {answerRecorded, answersArchived, attemptFinished} from '../../../src/entities/QuizAttempt';
 import {DAY_MS, MINUTE_MS} from '../../../src/shared/lib/time';
 import {FakeStorage} from '../../standIns/FakeStorage';
 
@@ -48,6 +48,7 @@ it('five years of 50 quizzes a day keep every entry under 5% of the 2 MB limit',
   let state = rootReducer(undefined, {type: 'init'});
   for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex += 1) {
     state = listDayActions(dayIndex).reduce(rootReducer, state);
+    state = rootReducer(state, answersArchived(state.todayAnswers));
     state = rootReducer(state, dayEnded({...getDayTotals(state.today), dayKey: '2027-01-01'}));
   }
   const storage = new FakeStorage();
@@ -56,7 +57,7 @@ it('five years of 50 quizzes a day keep every entry under 5% of the 2 MB limit',
   await writer.writePending(state);
 
   const entrySizes = Object.values(storage.entries).map(text => Buffer.byteLength(text));
-  expect(Object.keys(state.lastAnswers)).toHaveLength(QUESTION_COUNT);
+  expect(Object.keys(state.pastAnswers)).toHaveLength(QUESTION_COUNT);
   expect(storage.entries).toHaveProperty('attempts');
   expect(Math.max(...entrySizes)).toBeLessThan(0.05 * ENTRY_LIMIT_BYTES);
 });

@@ -41,7 +41,7 @@ const sessionArbitrary = fc.record({
 });
 
 function selectDurableState(state: RootState) {
-  const {settings, guardedApps, schedules, attempts, lastAnswers, pastDays} = state;
+  const {settings, guardedApps, schedules, attempts, todayAnswers, pastAnswers, pastDays} = state;
   const {enabled, capMinutes} = state.budget;
   const {passCount} = state.today;
   return {
@@ -49,7 +49,8 @@ function selectDurableState(state: RootState) {
     guardedApps,
     schedules,
     attempts,
-    lastAnswers,
+    todayAnswers,
+    pastAnswers,
     pastDays,
     passCount,
     budget: {enabled, capMinutes},

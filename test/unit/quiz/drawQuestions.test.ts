@@ -14,7 +14,13 @@ function drawRepeatedly(candidateIds: string[], drawCount: number, lastAnswers: 
   const bank = new QuestionBank(createBankReader(candidateIds), () => {});
   const random = createSeededRandom(7);
   return Array.from({length: drawCount}, () =>
-    drawQuestions({candidateIds, recentAttempts: [], lastAnswers, bank, random}).map(({id}) => id),
+    drawQuestions({
+      candidateIds,
+      recentAttempts: [],
+      getLastAnswer: id => lastAnswers[id],
+      bank,
+      random,
+    }).map(({id}) => id),
   );
 }
 

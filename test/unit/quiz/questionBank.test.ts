@@ -116,9 +116,9 @@ describe('after an update removes the questions of a failed quiz', () => {
   }
 
   it('the history still names them', async () => {
-    const {attempts, lastAnswers} = (await createUpdatedDriver()).state;
+    const {attempts, todayAnswers} = (await createUpdatedDriver()).state;
     expect(attempts[0]?.questionIds).toContain('old-1-1-1');
-    expect(Object.entries(lastAnswers)).toEqual([[expect.stringMatching(/^old-/), false]]);
+    expect(Object.entries(todayAnswers)).toEqual([[expect.stringMatching(/^old-/), false]]);
   });
 
   it('the next quiz can be passed', async () => {

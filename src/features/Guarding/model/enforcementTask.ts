@@ -5,6 +5,7 @@ import {
   getDayTotals,
   timeCharged,
 } from '../../../entities/DailyUsage';
+import {answersArchived} from '../../../entities/QuizAttempt';
 import {i18n} from '../../../shared/config/i18n';
 import {getMsUntilMidnight, SECOND_MS} from '../../../shared/lib/time';
 import type {ClockReading, ForegroundEvent} from '../../../shared/native/guardBridge';
@@ -32,10 +33,11 @@ function chargeTime(packageName: string, elapsedMs: number): AppThunk {
 
 function advanceDay(now: ClockReading): AppThunk {
   return (dispatch, getState, {clock}) => {
-    const {today} = getState();
+    const {today, todayAnswers} = getState();
     const {calendar, midnightPassed} = advanceCalendar(today.calendar, now, clock);
     if (midnightPassed) {
       dispatch(dayEnded(getDayTotals(today)));
+      dispatch(answersArchived(todayAnswers));
     }
     if (calendar !== today.calendar) {
       dispatch(calendarSet(calendar));

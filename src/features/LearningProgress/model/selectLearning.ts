@@ -4,7 +4,9 @@ import {summarizeLearning} from '../lib/summarizeLearning';
 
 export const selectLearning = createSelector(
   (_state: RootState, bank: QuestionBank) => bank,
-  (state: RootState) => state.lastAnswers,
+  (state: RootState) => state.pastAnswers,
+  (state: RootState) => state.todayAnswers,
   (state: RootState) => state.reading.markedLearntIds,
-  summarizeLearning,
+  (bank, pastAnswers, todayAnswers, markedLearntIds) =>
+    summarizeLearning(bank, {...pastAnswers, ...todayAnswers}, markedLearntIds),
 );

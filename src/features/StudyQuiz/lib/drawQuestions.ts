@@ -1,12 +1,12 @@
 import {getParentId, type Question, type QuestionBank} from '../../../entities/QuestionBank';
 import {QUIZ_LENGTH} from '../../../entities/Quiz';
-import type {LastAnswers, QuizAttempt} from '../../../entities/QuizAttempt';
+import type {QuizAttempt} from '../../../entities/QuizAttempt';
 import type {Random} from '../../../shared/lib/random';
 
 interface DrawOptions {
   candidateIds: readonly string[];
   recentAttempts: readonly QuizAttempt[];
-  lastAnswers: LastAnswers;
+  getLastAnswer: (questionId: string) => boolean | undefined;
   bank: Pick<QuestionBank, 'getQuestion'>;
   random: Random;
 }
@@ -27,7 +27,7 @@ function getAcceptanceProbability(wasCorrect: boolean | undefined): number {
 export function drawQuestions({
   candidateIds,
   recentAttempts,
-  lastAnswers,
+  getLastAnswer,
   bank,
   random,
 }: DrawOptions): Question[] {
@@ -47,7 +47,7 @@ export function drawQuestions({
       if (getPenalty(id) > allowedPenalty) {
         pool.splice(index, 1);
         skippedIds.push(id);
-      } else if (random() < getAcceptanceProbability(lastAnswers[id])) {
+      } else if (random() < getAcceptanceProbability(getLastAnswer(id))) {
         pool.splice(index, 1);
         const question = bank.getQuestion(id);
         if (question) {

@@ -6,17 +6,18 @@ import {
   type QuizTarget,
   selectQuiz,
 } from '../../../entities/Quiz';
+import {selectLastAnswer} from '../../../entities/QuizAttempt';
 import {shuffleItems} from '../../../shared/lib/random';
 import {drawQuestions} from '../lib/drawQuestions';
 
 /** Replaces the quiz of `target`. Only practice may run with fewer than QUIZ_LENGTH questions. */
 export function startQuiz(target: QuizTarget, candidateIds: readonly string[]): AppThunk {
   return (dispatch, getState, {bank, clock, random}) => {
-    const {attempts, lastAnswers} = getState();
+    const state = getState();
     const questions = drawQuestions({
       candidateIds,
-      recentAttempts: attempts,
-      lastAnswers,
+      recentAttempts: state.attempts,
+      getLastAnswer: id => selectLastAnswer(state, id),
       bank,
       random,
     });

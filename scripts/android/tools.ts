@@ -1,8 +1,9 @@
 import {spawnSync} from 'node:child_process';
-import {existsSync, mkdtempSync, realpathSync, rmSync} from 'node:fs';
+import {mkdtempSync, realpathSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {PROJECT_ROOT} from '../lib/files';
+import {findOnPath} from '../lib/findOnPath';
 
 export interface ToolResult {
   exitCode: number | null;
@@ -36,10 +37,7 @@ export function runToolOrThrow(command: string, args: string[]): string {
 
 /** Returns the real path of `command` on PATH. */
 export function findTool(command: string): string {
-  const file = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map(directory => path.join(directory, command))
-    .find(existsSync);
+  const file = findOnPath(command);
   if (!file) {
     throw new Error(`${command} is not on PATH. See docs/android.md.`);
   }

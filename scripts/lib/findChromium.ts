@@ -1,15 +1,10 @@
-import {existsSync} from 'node:fs';
-import path from 'node:path';
+import {findOnPath} from './findOnPath';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = EXECUTABLE_NAMES.flatMap(name =>
-    directories.map(directory => path.join(directory, name)),
-  );
-  const executable = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  const executable = process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map(findOnPath).find(Boolean);
   if (!executable) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   }

@@ -14,6 +14,7 @@ import {
   SearchField,
   SPACING,
   StackScreen,
+  TOUCH_TARGET_SIZE,
 } from '../../shared/ui';
 import {AppList} from './components/AppList';
 import {useAppSearch} from './hooks/useAppSearch';
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
   search: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
   // In the layout flow, so that it hides neither the last row nor the footer.
   snackbar: {position: 'relative', paddingBottom: 0},
-  undo: {minHeight: 48},
+  undo: {minHeight: TOUCH_TARGET_SIZE},
 });

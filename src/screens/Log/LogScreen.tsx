@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import type {LogEntry} from '../../entities/DiagnosticLog';
 import {toLocalTime} from '../../shared/lib/time';
 import {useAppSelector, useServices} from '../../shared/store/hooks';
-import {AppText, Card, Column, EmptyState, SPACING, StackScreen} from '../../shared/ui';
+import {AppText, Card, CardList, Column, EmptyState, StackScreen} from '../../shared/ui';
 
 function LogEntryCard({entry}: {entry: LogEntry}): ReactElement {
   const {t} = useTranslation();
@@ -31,7 +30,7 @@ export function LogScreen(): ReactElement {
   const entries = useAppSelector(state => state.log);
   return (
     <StackScreen title={t('about.log.title')}>
-      <FlatList
+      <CardList
         data={[...entries].reverse()}
         renderItem={({item}) => <LogEntryCard entry={item} />}
         ListEmptyComponent={
@@ -41,12 +40,7 @@ export function LogScreen(): ReactElement {
             {...t('about.log.empty', {returnObjects: true})}
           />
         }
-        contentContainerStyle={styles.content}
-      />
+      />{' '}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm},
-});

@@ -47,6 +47,10 @@ export function countCorrectAnswers(quiz: Quiz): number {
   return quiz.items.filter(({answer}) => answer?.correct).length;
 }
 
+export function isQuizFullyAnswered(quiz: Quiz): boolean {
+  return quiz.items.every(({answer}) => answer);
+}
+
 export function isQuizPassed(quiz: Quiz | undefined): boolean {
   return quiz !== undefined && countCorrectAnswers(quiz) === quiz.items.length;
 }

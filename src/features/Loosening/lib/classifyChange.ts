@@ -36,6 +36,7 @@ export function classifyChange(
       ({kind}) => quizAvailable || kind !== 'consentOff',
     );
 
+  // Edits that each loosen can tighten together, as when an app leaves all of its windows.
   const isWholeChangeImmediate = !needsQuiz(edits);
   const immediateEdits: RuleEdit[] = [];
   const deferredEdits: RuleEdit[] = [];

@@ -4,6 +4,7 @@ import {pendingChangeSet} from '../../../entities/PendingChange';
 import {
   cooldownStarted,
   countCorrectAnswers,
+  isQuizFullyAnswered,
   isQuizPassed,
   questionAnswered,
   type Quiz,
@@ -66,7 +67,7 @@ export function answerQuestion(target: QuizTarget, optionIndex: number): AppThun
     const now = clock.readClock();
     const answeredQuiz = selectQuiz(getState(), target) ?? quiz;
     const failed = isGating && !correct;
-    if (failed || answeredQuiz.items.every(({answer}) => answer)) {
+    if (failed || isQuizFullyAnswered(answeredQuiz)) {
       dispatch(attemptFinished(createAttempt(target, answeredQuiz, now.wallMs)));
     }
     if (failed) {

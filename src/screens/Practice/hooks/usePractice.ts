@@ -1,5 +1,11 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
-import {type Quiz, quizAdvanced, quizClosed, selectQuiz} from '../../../entities/Quiz';
+import {
+  isQuizFullyAnswered,
+  type Quiz,
+  quizAdvanced,
+  quizClosed,
+  selectQuiz,
+} from '../../../entities/Quiz';
 import {PRACTICE_TARGET, type PracticeScope, startPractice} from '../../../features/Practice';
 import {useAppDispatch, useAppSelector} from '../../../shared/store/hooks';
 
@@ -31,7 +37,7 @@ export function usePractice(scope: PracticeScope): Practice {
   }, [dispatch, startRound]);
 
   function advanceQuiz(): void {
-    if (openQuiz?.items.every(({answer}) => answer)) {
+    if (openQuiz && isQuizFullyAnswered(openQuiz)) {
       setStage({name: 'result', quiz: openQuiz});
       dispatch(quizClosed(PRACTICE_TARGET));
     } else {
